@@ -5,7 +5,8 @@ import { activePlanners } from './domain/queries.js';
 import { createUser } from './handlers/directory.js';
 import { createStore } from './services/store.js';
 
-const USAGE = 'Usage: npm run first-planner -- --project <id> --name "<full name>" --email <address>';
+const USAGE =
+  'Usage: npm run first-planner -- --project <id> --name "<full name>" --email <address>';
 
 try {
   const text = { type: 'string' };

@@ -12,8 +12,20 @@ const region = defineString('AGENCY_REGION', { description: 'Such as europe-west
 initializeApp();
 
 export const {
-  requestCode, verifyCode, saveEntry, cancelEntry, deleteEntry, acknowledgeEntry, decideLeave,
-  lockPeriod, totalRecords, createUser, setUserActive, saveFarm, setFarmActive, onEntryWritten,
+  requestCode,
+  verifyCode,
+  saveEntry,
+  cancelEntry,
+  deleteEntry,
+  acknowledgeEntry,
+  decideLeave,
+  lockPeriod,
+  totalRecords,
+  createUser,
+  setUserActive,
+  saveFarm,
+  setFarmActive,
+  onEntryWritten,
 } = defineFunctions({
   region,
   mailSecrets: [smtpUrl],

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -16,6 +17,10 @@ export const timeOf = (instant) => lightFormat(instant, 'HH:mm');
 export const shiftDate = (date, days) => dateOf(addDays(parseISO(date), days));
 export const mondayOf = (date) => dateOf(startOfISOWeek(parseISO(date)));
 export const weekOf = (date) => ({ from: mondayOf(date), to: shiftDate(mondayOf(date), 6) });
+export const monthOf = (date) => ({
+  from: `${date.slice(0, 7)}-01`,
+  to: dateOf(endOfMonth(parseISO(date))),
+});
 
 /** Counts both ends. */
 export const daysInRange = (from, to) => differenceInCalendarDays(parseISO(to), parseISO(from)) + 1;

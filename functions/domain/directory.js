@@ -9,7 +9,10 @@ function cleanEmail(typed) {
   const address = /^[^<>]*<([^<>]*)>\s*$/.exec(typed)?.[1] ?? typed;
   // A space inside is ambiguous, so it stays and the address is refused.
   const words = address.split(' ').map(withoutSpaces).filter(Boolean);
-  return words.join(' ').toLowerCase().replace(/^mailto:/, '');
+  return words
+    .join(' ')
+    .toLowerCase()
+    .replace(/^mailto:/, '');
 }
 
 export const addressSchema = object({

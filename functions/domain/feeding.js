@@ -9,7 +9,8 @@ export const clipPauses = ({ startAt, endAt, pauses }) =>
     .map(({ from, to }) => ({ from: Math.max(from, startAt), to: Math.min(to ?? endAt, endAt) }))
     .filter(({ from, to }) => to > from);
 
-export const pausedMs = (span) => clipPauses(span).reduce((sum, { from, to }) => sum + to - from, 0);
+export const pausedMs = (span) =>
+  clipPauses(span).reduce((sum, { from, to }) => sum + to - from, 0);
 export const workedMs = (span) => Math.max(0, span.endAt - span.startAt - pausedMs(span));
 export const workedMinutes = (span) => Math.round(workedMs(span) / 60_000);
 export const isLongDay = (minutes) => minutes > LONG_DAY_MINUTES;

@@ -48,7 +48,9 @@ export const lockPeriod = {
     );
 
     await inChunks(feedings, FEEDINGS_PER_BATCH, (chunk) =>
-      store.batch(({ update }) => chunk.forEach(({ id }) => update(FEEDINGS, id, { locked: true }))),
+      store.batch(({ update }) =>
+        chunk.forEach(({ id }) => update(FEEDINGS, id, { locked: true })),
+      ),
     );
     await inChunks(sessions, SESSIONS_AT_ONCE, (chunk) =>
       Promise.all(chunk.map(({ id }) => recountAndLock(store, id))),

@@ -1,0 +1,15 @@
+import { initializeApp } from 'firebase/app';
+import { initializeAuth } from 'firebase/auth';
+import { getFirestore, setLogLevel } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+
+export function openFirebase({ apiKey, projectId, region }, persistence) {
+  // The SDK logs whole errors. The app's own reporter passes on only their codes.
+  setLogLevel('silent');
+  const app = initializeApp({ apiKey, projectId }, { automaticDataCollectionEnabled: false });
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, region),
+  };
+}

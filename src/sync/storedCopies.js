@@ -1,0 +1,105 @@
+import { Mutex } from 'async-mutex';
+import isEqual from 'fast-deep-equal';
+import { dateOf } from '../../functions/domain/calendar.js';
+import {
+  cowsOf,
+  ENTRIES,
+  FARMS,
+  FEEDINGS,
+  LEAVE,
+  SESSIONS,
+} from '../../functions/domain/documents.js';
+import { groupBy } from '../../functions/domain/records.js';
+import { cowsKeptFrom, isKept, recordsKeptFrom } from './retention.js';
+import { openShelf } from './shelf.js';
+import { put, recordsOf, withDocuments } from './tables.js';
+
+const SYNC_STATE = 'syncState';
+
+const isCopy = ({ loadedFrom, path, records }) =>
+  typeof loadedFrom === 'string' ||
+  (typeof path === 'string' && records.every(({ id }) => typeof id === 'string'));
+
+/** Many small values: Android cannot read a large one, and a change rewrites only its own. */
+function toValues({ tables, cowStamps, loadedFrom, lastSyncAt }, now) {
+  const values = new Map();
+  const from = recordsKeptFrom(now);
+  for (const path of [FARMS, ENTRIES, LEAVE, SESSIONS, FEEDINGS]) {
+    const kept = recordsOf(tables, path).filter((record) => isKept(record, from));
+    for (const [part, records] of groupBy(kept, (record) => record.date ?? record.id[0])) {
+      values.set(`${path}/${part}`, { path, records });
+    }
+  }
+
+  const cowsFrom = cowsKeptFrom(now);
+  for (const session of recordsOf(tables, SESSIONS).filter((one) => isKept(one, cowsFrom))) {
+    const path = cowsOf(session.id);
+    values.set(path, { path, records: recordsOf(tables, path), stamp: cowStamps[path] ?? null });
+  }
+
+  if (loadedFrom) {
+    values.set(SYNC_STATE, { lastSyncAt, loadedFrom: loadedFrom > from ? loadedFrom : from });
+  }
+  return values;
+}
+
+function fromValues(values) {
+  const parts = [...values.values()].filter((value) => value?.path);
+  const documents = parts.flatMap(({ path, records }) => records.map((one) => put(path, one)));
+  const { loadedFrom = null, lastSyncAt = null } = values.get(SYNC_STATE) ?? {};
+  return {
+    tables: withDocuments({}, documents),
+    cowStamps: Object.fromEntries(
+      parts.filter((one) => one.stamp).map((one) => [one.path, one.stamp]),
+    ),
+    // With a part unreadable, an empty day no longer means that nothing is planned.
+    loadedFrom: [...values.values()].includes(null) ? null : loadedFrom,
+    lastSyncAt,
+  };
+}
+
+/** The copies on disk. They can always be fetched again, so they give way when room runs out. */
+export function openStoredCopies({ storage, userId, now, report }) {
+  const shelf = openShelf(storage, userId, 'copy');
+  const turn = new Mutex();
+  let onDisk = new Map();
+
+  async function drop(names) {
+    await shelf.remove(names);
+    names.forEach((name) => onDisk.delete(name));
+  }
+
+  async function save(copies) {
+    const values = toValues(copies, now());
+    const changed = [...values].filter(([name, value]) => !isEqual(value, onDisk.get(name)));
+    await drop([...onDisk.keys()].filter((name) => !values.has(name)));
+    try {
+      await shelf.write(changed);
+      onDisk = values;
+    } catch (error) {
+      report('store copies', error);
+      // Better missing than stale: a stale timer would be carried on from the wrong state.
+      await drop([SYNC_STATE, ...changed.map(([name]) => name)]);
+    }
+  }
+
+  function dropHistory() {
+    const today = dateOf(now());
+    const isCurrent = (value) =>
+      value?.records?.some((one) =>
+        one.recordedAt ? dateOf(one.recordedAt) >= today : isKept(one, today),
+      );
+    return drop([...onDisk.keys()].filter((name) => !isCurrent(onDisk.get(name))));
+  }
+
+  return {
+    async load() {
+      onDisk = new Map((await shelf.readAll(isCopy)).map(({ name, value }) => [name, value]));
+      return fromValues(onDisk);
+    },
+    save: (copies) => turn.runExclusive(() => save(copies)),
+    dropHistory: () => turn.runExclusive(dropHistory),
+    dropAll: () => turn.runExclusive(async () => drop(await shelf.names())),
+    idle: () => turn.runExclusive(() => {}),
+  };
+}
