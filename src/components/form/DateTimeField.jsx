@@ -1,0 +1,12 @@
+import { useServices } from '../../hooks/useServices.js';
+import Field from './Field.jsx';
+
+/** `mode` is "date" for a YYYY-MM-DD value, or "time" for HH:mm. */
+export default function DateTimeField(props) {
+  const { DateTimeInput } = useServices();
+  return (
+    <Field label={props.label} error={props.error}>
+      <DateTimeInput {...props} />
+    </Field>
+  );
+}
