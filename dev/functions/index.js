@@ -5,11 +5,26 @@ import { REGION, SENT_MAIL, SENT_PUSHES } from '../project.js';
 
 initializeApp();
 
-const keep = (path, message) => getFirestore().collection(path).add({ ...message, sent: Date.now() });
+const keep = (path, message) =>
+  getFirestore()
+    .collection(path)
+    .add({ ...message, sent: Date.now() });
 
 export const {
-  requestCode, verifyCode, saveEntry, cancelEntry, deleteEntry, acknowledgeEntry, decideLeave,
-  lockPeriod, totalRecords, createUser, setUserActive, saveFarm, setFarmActive, onEntryWritten,
+  requestCode,
+  verifyCode,
+  saveEntry,
+  cancelEntry,
+  deleteEntry,
+  acknowledgeEntry,
+  decideLeave,
+  lockPeriod,
+  totalRecords,
+  createUser,
+  setUserActive,
+  saveFarm,
+  setFarmActive,
+  onEntryWritten,
 } = defineFunctions({
   region: REGION,
   sendMail: (mail) => keep(SENT_MAIL, mail),

@@ -14,8 +14,8 @@ export function requireEmulatorTools() {
 }
 
 export function chromiumPath() {
-  const { CHROMIUM } = process.env;
-  const names = CHROMIUM ? [CHROMIUM] : ['chromium', 'chromium-browser', 'google-chrome'];
+  const named = process.env.CHROMIUM;
+  const names = named ? [named] : ['chromium', 'chromium-browser', 'google-chrome'];
   const path = names.map(onPath).find(Boolean);
   if (!path) throw missing('Chromium (on PATH, or named in CHROMIUM)');
   return path;
