@@ -1,0 +1,59 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { LOOPBACK, PORTS, PROJECT_ID, SENT_MAIL } from '../../dev/project.js';
+import { farm, user } from '../../dev/seed/builders.js';
+import { openAdmin } from '../../dev/tools/admin.js';
+
+export const AGENCY = [
+  user({ id: 'worker', fullName: 'Femke Veldkamp' }),
+  user({ id: 'other', fullName: 'Joris Hoekstra' }),
+  user({ id: 'planner', fullName: 'Marit de Wilde', role: 'planner' }),
+  farm({ id: 'farm', name: 'De Lindehoeve' }),
+  farm({ id: 'rietland', name: 'Rietland Dairy', town: 'Kampen' }),
+];
+
+/** Repeats an assertion until it holds. The deadline only ends a test that has already failed. */
+export async function eventually(check, deadlineMs = 60_000) {
+  const deadline = Date.now() + deadlineMs;
+  for (;;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+      await sleep(15);
+    }
+  }
+}
+
+/** A test's view of what the emulator really holds for one project. */
+export function openServer(projectId = PROJECT_ID) {
+  const admin = openAdmin(projectId);
+  const all = (path) => admin.store.list({ path });
+  return {
+    ...admin,
+    projectId,
+    all,
+    read: admin.store.read,
+    update: (path, id, fields) => admin.store.batch(({ update }) => update(path, id, fields)),
+
+    async reset(documents = [], agency = AGENCY) {
+      const url = `http://${LOOPBACK}:${PORTS.firestore}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
+      const { ok, status } = await fetch(url, { method: 'DELETE' });
+      if (!ok) throw new Error(`The emulator did not clear its data: ${status}`);
+      await admin.putAll([...agency, ...documents]);
+    },
+
+    /** Runs a callable's handler in this process. */
+    run: async (handler, input, context) =>
+      handler.run(await handler.schema.validate(input, { stripUnknown: true }), {
+        store: admin.store,
+        callerId: 'planner',
+        now: Date.now(),
+        ...context,
+      }),
+
+    async lastCodeFor(address) {
+      const mails = (await all(SENT_MAIL)).filter(({ to }) => to === address);
+      return /\d{6}/.exec(mails.sort((a, b) => b.sent - a.sent)[0].text)[0];
+    },
+  };
+}
