@@ -63,10 +63,12 @@ export function pauseTimer(record, now) {
   return withPauses(record, 'paused', pauses, now);
 }
 
+const closedPauses = (record, now) =>
+  record.pauses.map(({ from, to }) => ({ from, to: to ?? timerNow(record, now) }));
+
 export function resumeTimer(record, now) {
   if (record.status !== 'paused') return record;
-  const pauses = record.pauses.map(({ from, to }) => ({ from, to: to ?? timerNow(record, now) }));
-  return withPauses(record, 'running', pauses, now);
+  return withPauses(record, 'running', closedPauses(record, now), now);
 }
 
 /** What a tap on Stop fixes. The record itself runs on until the summary is saved. */
@@ -76,7 +78,11 @@ export function markStop(record, now) {
       field: 'mixedSilagePit',
     });
   }
-  return { endAt: timerNow(record, now), clockWentBack: clockWentBack(record, now) };
+  return {
+    endAt: timerNow(record, now),
+    pauses: closedPauses(record, now),
+    clockWentBack: clockWentBack(record, now),
+  };
 }
 
 /** The stopped record with these changes, and every derived figure worked out afresh. */

@@ -20,6 +20,7 @@ const editedInstant = (original, date, time) =>
 export const editedSpan = (record, values) => ({
   startAt: editedInstant(record.startAt, values.startDate, values.startTime),
   endAt: editedInstant(record.endAt, values.endDate, values.endTime),
+  pauses: record.pauses,
 });
 
 const clockTimeField = (dateName) =>
