@@ -31,11 +31,10 @@ export const nameField = (whenEmpty) =>
     .max(LIMITS.nameLength, tooLong);
 
 // Ids end up in document paths, so nothing but these characters may pass.
+export const ID_PATTERN = /^[A-Za-z0-9-]{1,64}$/;
+
 export const idField = (message = 'Unknown item') =>
-  string()
-    .typeError(message)
-    .required(message)
-    .matches(/^[A-Za-z0-9-]{1,64}$/, message);
+  string().typeError(message).required(message).matches(ID_PATTERN, message);
 
 export const choiceField = (choices, message) =>
   string().typeError(message).required(message).oneOf(choices, message);

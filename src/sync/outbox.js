@@ -1,7 +1,6 @@
 import { APPLIED, REJECTIONS } from './outcomes.js';
-import { STEP_TYPES } from './steps/applySteps.js';
+import { isStep } from './steps/applySteps.js';
 
-const isStep = (step) => step.type in STEP_TYPES && typeof step.docId === 'string';
 const isAction = (steps) => steps.length > 0 && steps.every(isStep);
 const isRejection = ({ step, outcome }) => isStep(step) && outcome in REJECTIONS;
 

@@ -1,3 +1,4 @@
+import { ID_PATTERN } from '../../../functions/domain/fields.js';
 import { APPLIED } from '../outcomes.js';
 import { editTables } from '../tables.js';
 import { entrySteps } from './entrySteps.js';
@@ -12,6 +13,16 @@ import { trimmingSteps } from './trimmingSteps.js';
  * - `alsoReads(step)`, `writesUnread(step)`: another document that it needs, or creates
  */
 export const STEP_TYPES = { ...entrySteps, ...leaveSteps, ...feedingSteps, ...trimmingSteps };
+
+const isId = (value) => typeof value === 'string' && ID_PATTERN.test(value);
+
+/** Whether a stored value has all that it takes to address and describe a step. */
+export const isStep = ({ type, docId, fields, cow }) =>
+  type in STEP_TYPES &&
+  isId(docId) &&
+  (type === 'entry.move' ||
+    (type.startsWith('leave.') ? !!fields.startDate : isId(fields.farmId))) &&
+  (!type.startsWith('cow.') || isId(cow.id));
 
 function applyStep(step, context) {
   const { path, apply } = STEP_TYPES[step.type];
