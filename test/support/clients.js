@@ -1,0 +1,16 @@
+import { deleteApp, getApps, initializeApp } from 'firebase/app';
+import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
+import { randomUUID } from 'node:crypto';
+import { LOOPBACK, PORTS } from '../../dev/project.js';
+
+setLogLevel('silent');
+
+/** The app's own SDK on the emulator, under the real rules. Without `userId` it is signed out. */
+export function connectAs(projectId, userId, role, port = PORTS.firestore) {
+  const firestore = getFirestore(initializeApp({ projectId }, randomUUID()));
+  const options = userId ? { mockUserToken: { sub: userId, ...(role && { role }) } } : {};
+  connectFirestoreEmulator(firestore, LOOPBACK, port, options);
+  return firestore;
+}
+
+export const disconnectAll = () => Promise.all(getApps().map(deleteApp));
