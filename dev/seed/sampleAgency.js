@@ -28,7 +28,7 @@ const herd = (size) =>
   }));
 
 function pastDay(date) {
-  const fed = { date, scheduleEntryId: `fed-${date}` };
+  const fed = { id: `fed-${date}`, date, scheduleEntryId: `fed-${date}` };
   const trimmed = { date, workerId: 'trimmer', farmId: 'eikenhof' };
   return [
     entry({

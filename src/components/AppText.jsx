@@ -11,7 +11,7 @@ export default function AppText({ variant = 'body', color, centered, style, ...p
 }
 
 const styles = StyleSheet.create({
-  base: { color: palette.forest, flexShrink: 1 },
+  base: { color: palette.forest, flexShrink: 1, maxWidth: '100%' },
   centered: { textAlign: 'center' },
   ...typeScale,
 });

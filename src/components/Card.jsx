@@ -8,6 +8,7 @@ import Touchable from './Touchable.jsx';
 /** Empty `lines` and `badges` are left out. `children` form a footer outside the tappable part. */
 export default function Card({ lead, title, lines = [], badges = [], onPress, children }) {
   const shownBadges = badges.filter(Boolean);
+  const mostLines = onPress ? 3 : undefined;
   const summary = (
     <View style={styles.summary}>
       {!!lead && (
@@ -15,9 +16,11 @@ export default function Card({ lead, title, lines = [], badges = [], onPress, ch
           {lead}
         </AppText>
       )}
-      <AppText variant="title">{title}</AppText>
+      <AppText variant="title" numberOfLines={mostLines}>
+        {title}
+      </AppText>
       {lines.filter(Boolean).map((line, index) => (
-        <AppText key={index} variant="caption" numberOfLines={onPress ? 3 : undefined}>
+        <AppText key={index} variant="caption" numberOfLines={mostLines}>
           {line}
         </AppText>
       ))}

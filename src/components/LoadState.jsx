@@ -19,7 +19,7 @@ export default function LoadState({ status, message, retry }) {
       <EmptyState
         icon="alert-circle-outline"
         title="Could not load this"
-        hint={message ?? 'The server did not give it.'}
+        hint={message ?? 'If this keeps happening, sign out and sign in again.'}
       >
         <Button title="Try again" kind="plain" onPress={retry} />
       </EmptyState>

@@ -25,7 +25,6 @@ export default function TabNavigator({ tabs, aboveBar }) {
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
-        tabBarItemStyle: styles.item,
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,
       }}
@@ -36,6 +35,8 @@ export default function TabNavigator({ tabs, aboveBar }) {
           name={name}
           component={component}
           options={{
+            // A long label gets more of the width, so "Leave requests" fits on a small phone.
+            tabBarItemStyle: { flex: Math.max(name.length, 9) },
             tabBarBadge: count,
             tabBarAccessibilityLabel: count ? `${name}, ${count} waiting` : name,
             tabBarIcon: ({ focused, color }) => (
@@ -50,8 +51,6 @@ export default function TabNavigator({ tabs, aboveBar }) {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 0, backgroundColor: palette.forest },
-  // Widths follow the labels, so "Leave requests" fits on a small phone.
-  item: { flex: undefined, flexGrow: 1 },
   label: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18, fontWeight: 'normal' },
   badge: { fontFamily: fonts.bold, color: tones.changed.text, backgroundColor: tones.changed.fill },
 });

@@ -21,6 +21,6 @@ export default function DirectoryField({ label, table, currentId, withInactive, 
   }, [label, table, currentId, withInactive]);
 
   const name = label.toLowerCase();
-  const placeholder = options.length ? `Choose a ${name}` : `The office has added no ${name}s yet`;
+  const placeholder = options.length ? `Choose a ${name}` : `No ${name}s to choose from yet`;
   return <SelectField label={label} options={options} placeholder={placeholder} {...props} />;
 }

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     paddingRight: space.m,
   },
   withoutBack: { paddingLeft: space.l, paddingRight: space.s },
-  titles: { flex: 1, paddingRight: space.s },
+  titles: { flex: 1, paddingRight: space.s, paddingVertical: space.s },
   // On the header's edge, so that nothing moves under a finger when it comes and goes.
   status: {
     position: 'absolute',

@@ -56,4 +56,7 @@ export function usePagedQueries(queries, compare) {
 }
 
 /** The first of these loads that is not ready, so a screen never shows half an answer. */
-export const slowestOf = (...loads) => loads.find(({ status }) => status !== 'ready') ?? loads[0];
+export function slowestOf(...loads) {
+  const waiting = loads.filter(({ status }) => status !== 'ready');
+  return { ...(waiting[0] ?? loads[0]), retry: () => waiting.forEach(({ retry }) => retry()) };
+}

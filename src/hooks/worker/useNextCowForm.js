@@ -10,7 +10,7 @@ import { useWorkerStore } from './useWorkerStore.js';
 const DOUBLE_TAP_MS = 1500;
 
 /** The form behind "Save & next". Half filled, it survives a restart. */
-export function useNextCowForm(session, onSaved) {
+export function useNextCowForm(session, onReady) {
   const store = useWorkerStore();
   const { newId } = useServices();
   const draft = useDraft(`cow-${session.id}`);
@@ -31,13 +31,14 @@ export function useNextCowForm(session, onSaved) {
     savedAt.current = performance.now();
     form.reset(SOUND_COW);
     setRowId(newId());
-    onSaved();
+    onReady();
   }
 
   function submit(typed) {
     const isSecondTap =
       isBlank && !typed?.cowId && performance.now() - savedAt.current < DOUBLE_TAP_MS;
-    if (!isSecondTap) form.submit(typed);
+    if (isSecondTap) onReady();
+    else form.submit(typed);
   }
 
   return { ...form, submit, isBlank };

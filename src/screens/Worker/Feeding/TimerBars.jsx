@@ -20,7 +20,7 @@ function TimerBar({ record }) {
   const { text: color, fill } = tones[tone];
   return (
     <Touchable
-      label={`Timer ${label} at ${name}`}
+      accessibilityHint="Opens the timer"
       onPress={() => navigation.navigate(...routeTo(record))}
       style={[styles.bar, { backgroundColor: fill }]}
     >
