@@ -89,3 +89,11 @@ export async function lock(planner, period) {
   await planner.tap('Lock for all farms and workers');
   await sees(planner.role('heading', 'Period locked'));
 }
+
+/** Two taps on one spot, 150 ms apart, as a glove gives them. */
+export async function doubleTap({ page, button }, name) {
+  const { x, y, height } = await button(name).boundingBox();
+  await page.mouse.click(x + 40, y + height / 2);
+  await page.waitForTimeout(150);
+  await page.mouse.click(x + 40, y + height / 2);
+}

@@ -28,6 +28,12 @@ export async function eventually(check, deadlineMs = 60_000) {
 export function openServer(projectId = PROJECT_ID) {
   const admin = openAdmin(projectId);
   const all = (path) => admin.store.list({ path });
+  // The SDK repeats a transaction that lost a contest, but does not know the emulator's words for it.
+  const transact = (work) =>
+    admin.store.transact(work).catch((error) => {
+      if (error.details !== 'Transaction is invalid or closed.') throw error;
+      return transact(work);
+    });
   return {
     ...admin,
     projectId,
@@ -45,7 +51,7 @@ export function openServer(projectId = PROJECT_ID) {
     /** Runs a callable's handler in this process. */
     run: async (handler, input, context) =>
       handler.run(await handler.schema.validate(input, { stripUnknown: true }), {
-        store: admin.store,
+        store: { ...admin.store, transact },
         callerId: 'planner',
         now: Date.now(),
         ...context,
