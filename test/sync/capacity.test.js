@@ -3,7 +3,8 @@ import { afterEach, test } from 'node:test';
 import { at, cow, entry } from '../../dev/seed/builders.js';
 import { cowsOf, SESSIONS } from '../../functions/domain/documents.js';
 import { addCow, finishSession, startSession } from '../../src/sync/commands/trimmingCommands.js';
-import { closePhones, NO_SIGNAL, openPhone } from '../support/phone.js';
+import { memoryDatabase } from '../support/memoryDatabase.js';
+import { closePhones, openPhone } from '../support/phone.js';
 import { eventually } from '../support/server.js';
 
 afterEach(closePhones);
@@ -15,18 +16,10 @@ const LAME = {
   note: 'Check again in two weeks',
 };
 
-// A plain store in place of the emulator, which would take minutes over a year's cows. Only the
-// phone's side is measured here.
-function acceptingServer() {
-  const documents = new Map();
-  const read = async (path, id) => documents.get(`${path}/${id}`) ?? null;
-  const write = ({ path, id, record }) => documents.set(`${path}/${id}`, record);
-  return { ...NO_SIGNAL, transact: (work) => work({ read, write }) };
-}
-
+// The emulator would take many minutes over a year's cows, and only the phone is measured here.
 async function trimFor(days, afterEachDay) {
   let now = at('2027-01-04', '08:00');
-  const phone = await openPhone({ database: acceptingServer(), online: false, now: () => now });
+  const phone = await openPhone({ database: memoryDatabase(), online: false, now: () => now });
   for (let day = 0; day < days; day++, now += 86_400_000) {
     const [{ docId, fields }] = await phone.perform(
       startSession(entry({ farmId: crypto.randomUUID() })[1]),
