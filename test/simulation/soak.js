@@ -1,0 +1,30 @@
+import fc from 'fast-check';
+import assert from 'node:assert/strict';
+import { SEED as seed } from '../support/seed.js';
+import { runEpisode } from './episode.js';
+import { episodes } from './events.js';
+import { FAULTS } from './faultyPhone.js';
+
+const EPISODES = 180;
+const options = { seed, numRuns: EPISODES, endOnFailure: true };
+const playing = (given) => fc.asyncProperty(episodes, (events) => runEpisode(events, given));
+
+console.log(`Seed ${seed}: ${EPISODES} episodes, which take about ten minutes.`);
+const blind = await fc.check(playing({ withReceipt: false }), options);
+assert.ok(
+  blind.errorInstance instanceof assert.AssertionError,
+  'The judge passed a run without the receipt.',
+);
+console.log(`Without the receipt, episode ${blind.numRuns} fails, as it should.`);
+
+const counts = {};
+await fc.assert(playing({ counts }), options);
+
+const faults = FAULTS.reduce((sum, name) => sum + counts[name], 0);
+assert.ok(counts.tap >= 10_000 && faults >= 1000, 'The run was too short.');
+console.log(FAULTS.map((name) => `${name}: ${counts[name]}`).join(', '));
+console.log(
+  `${counts.tap} saved actions, ${counts.office} by the office, ${faults} faults: ` +
+    `${counts.arrived} arrived, ${counts.superseded} superseded, ${counts.rejected} rejected, ` +
+    `${counts.tap - counts.arrived - counts.superseded - counts.rejected} lost.`,
+);
