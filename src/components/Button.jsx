@@ -3,9 +3,10 @@ import { palette, radius, space, tones, touch } from '../constants/theme.js';
 import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 import Touchable from './Touchable.jsx';
+import steady from './steady.jsx';
 
 /** `kind` is main, plain, dark or danger. `size` is small, usual or huge. */
-export default function Button({ title, icon, kind = 'main', size = 'usual', busy, ...props }) {
+function Button({ title, icon, kind = 'main', size = 'usual', busy, ...props }) {
   const color = { danger: tones.error.text, dark: palette.lime }[kind] ?? palette.forest;
   return (
     <Touchable
@@ -27,6 +28,8 @@ export default function Button({ title, icon, kind = 'main', size = 'usual', bus
 }
 
 const TEXT_BY_SIZE = { small: 'strong', usual: 'button', huge: 'heading' };
+
+export default steady(Button, 'onPress');
 
 const styles = StyleSheet.create({
   button: {

@@ -26,6 +26,7 @@ export default function CardList({
       onEndReachedThreshold={1}
       initialNumToRender={6}
       windowSize={5}
+      strictMode
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

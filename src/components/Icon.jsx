@@ -1,6 +1,9 @@
+import { memo } from 'react';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { palette } from '../constants/theme.js';
 
-export default function Icon({ name, size = 22, color = palette.pine }) {
+function Icon({ name, size = 22, color = palette.pine }) {
   return <Ionicons name={name} size={size} color={color} aria-hidden />;
 }
+
+export default memo(Icon);

@@ -6,6 +6,7 @@ import { formatDate, formatWeek } from '../utils/formatTime.js';
 import AppText from './AppText.jsx';
 import IconButton from './IconButton.jsx';
 import Touchable from './Touchable.jsx';
+import steady from './steady.jsx';
 
 function Day({ day, chosen, isToday, onChoose }) {
   const text = { centered: true, maxFontSizeMultiplier: 1.3 };
@@ -28,7 +29,7 @@ function Day({ day, chosen, isToday, onChoose }) {
 }
 
 /** Made for the forest header. */
-export default function WeekStrip({ date, today, onChoose }) {
+function WeekStrip({ date, today, onChoose }) {
   const monday = mondayOf(date);
   const days = Array.from({ length: 7 }, (_, offset) => shiftDate(monday, offset));
   const pager = (label, icon, weeks) => (
@@ -71,6 +72,8 @@ export default function WeekStrip({ date, today, onChoose }) {
     </View>
   );
 }
+
+export default steady(WeekStrip, 'onChoose');
 
 const styles = StyleSheet.create({
   strip: { marginTop: -space.s, paddingHorizontal: space.m, paddingBottom: space.xs },

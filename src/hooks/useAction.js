@@ -2,6 +2,9 @@ import { useRef, useState } from 'react';
 import { Refusal } from '../../functions/domain/refusal.js';
 import { useServices } from './useServices.js';
 
+// A save on the phone is over before this, and shows no flash of a spinner.
+const BUSY_AFTER_MS = 200;
+
 export function asRefusal(error, report) {
   if (error instanceof Refusal) return error;
   report('action', error);
@@ -18,7 +21,7 @@ export function useAction() {
   async function run(work) {
     if (running.current) return;
     running.current = true;
-    setBusy(true);
+    const spinner = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
     setRefusal(null);
     try {
       await work();
@@ -26,6 +29,7 @@ export function useAction() {
       setRefusal(asRefusal(error, report));
     }
     running.current = false;
+    clearTimeout(spinner);
     setBusy(false);
   }
 

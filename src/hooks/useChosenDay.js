@@ -13,9 +13,12 @@ export function useChosenDay() {
   };
 }
 
-/** Goes back to the calendar in this tab, at the given day. */
-export function useReturnToDay(tab) {
+/** Goes back from a form opened at `shownDate`, moving the calendar in `tab` if the day changed. */
+export function useReturnToDay(tab, shownDate) {
   const navigation = useNavigation();
   const today = useToday();
-  return (date) => navigation.popTo('Tabs', { screen: tab, params: { date, chosenOn: today } });
+  return (date) =>
+    date === shownDate
+      ? navigation.goBack()
+      : navigation.popTo('Tabs', { screen: tab, params: { date, chosenOn: today } });
 }

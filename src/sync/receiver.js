@@ -1,7 +1,7 @@
 import { cowsOf, devicesOf, FARMS, SESSIONS } from '../../functions/domain/documents.js';
 import { workerDocuments } from '../../functions/domain/queries.js';
 import { lacksCows, withCows, withSnapshot } from './copies.js';
-import { cowsKeptFrom, isKept, recordsKeptFrom } from './retention.js';
+import { recordsKeptFrom, sessionsWithCowsKept } from './retention.js';
 import { recordsOf } from './tables.js';
 
 /** Keeps the copies up to date: listens to the worker's documents, and fetches changed cows. */
@@ -57,14 +57,15 @@ export function createReceiver(phone) {
     stop,
 
     fetchMissingCows() {
-      const cowsFrom = cowsKeptFrom(now());
+      const sessions = recordsOf(getCopies().tables, SESSIONS);
+      const kept = sessionsWithCowsKept(sessions, now());
       const isDue = (session) =>
-        (isKept(session, cowsFrom) || opened.has(session.id)) &&
+        (kept.includes(session) || opened.has(session.id)) &&
         lacksCows(getCopies(), session) &&
         !fetching.has(session.id) &&
         // The reply to a commit on its way brings the rows for free.
         !outbox.waitingSteps().some((step) => step.docId === session.id);
-      recordsOf(getCopies().tables, SESSIONS).filter(isDue).forEach(fetchCows);
+      sessions.filter(isDue).forEach(fetchCows);
     },
 
     includeSession: (sessionId) => opened.add(sessionId),

@@ -10,7 +10,7 @@ import {
   SESSIONS,
 } from '../../functions/domain/documents.js';
 import { groupBy } from '../../functions/domain/records.js';
-import { cowsKeptFrom, isKept, recordsKeptFrom } from './retention.js';
+import { isKept, recordsKeptFrom, sessionsWithCowsKept } from './retention.js';
 import { openShelf } from './shelf.js';
 import { put, recordsOf, withDocuments } from './tables.js';
 
@@ -31,8 +31,7 @@ function toValues({ tables, cowStamps, loadedFrom, lastSyncAt }, now) {
     }
   }
 
-  const cowsFrom = cowsKeptFrom(now);
-  for (const session of recordsOf(tables, SESSIONS).filter((one) => isKept(one, cowsFrom))) {
+  for (const session of sessionsWithCowsKept(recordsOf(tables, SESSIONS), now)) {
     const path = cowsOf(session.id);
     values.set(path, { path, records: recordsOf(tables, path), stamp: cowStamps[path] ?? null });
   }

@@ -2,8 +2,9 @@ import { StyleSheet } from 'react-native';
 import { inputBox, inputState, palette, space, touch } from '../../constants/theme.js';
 import AppText from '../AppText.jsx';
 import Touchable from '../Touchable.jsx';
+import steady from '../steady.jsx';
 
-export default function Chip({ title, chosen, role = 'checkbox', disabled, style, ...props }) {
+function Chip({ title, chosen, role = 'checkbox', disabled, style, ...props }) {
   return (
     <Touchable
       role={role}
@@ -18,6 +19,8 @@ export default function Chip({ title, chosen, role = 'checkbox', disabled, style
     </Touchable>
   );
 }
+
+export default steady(Chip, 'onPress');
 
 const styles = StyleSheet.create({
   chip: {

@@ -1,10 +1,13 @@
 import ChipRow from './ChipRow.jsx';
 import Field from './Field.jsx';
+import steady from '../steady.jsx';
 
-export default function ChoiceField({ error, ...props }) {
+function ChoiceField({ error, ...props }) {
   return (
     <Field label={props.label} error={error}>
       <ChipRow {...props} />
     </Field>
   );
 }
+
+export default steady(ChoiceField, 'onChange');

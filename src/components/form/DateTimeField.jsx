@@ -1,8 +1,9 @@
 import { useServices } from '../../hooks/useServices.js';
 import Field from './Field.jsx';
+import steady from '../steady.jsx';
 
 /** `mode` is "date" for a YYYY-MM-DD value, or "time" for HH:mm. */
-export default function DateTimeField(props) {
+function DateTimeField(props) {
   const { DateTimeInput } = useServices();
   return (
     <Field label={props.label} error={props.error}>
@@ -10,3 +11,5 @@ export default function DateTimeField(props) {
     </Field>
   );
 }
+
+export default steady(DateTimeField, 'onChange');

@@ -6,6 +6,7 @@ import { matching } from '../../utils/search.js';
 import AppText from '../AppText.jsx';
 import Field from './Field.jsx';
 import TextBox from './TextBox.jsx';
+import steady from '../steady.jsx';
 
 const SEARCH_FROM = 12;
 const MOST_LISTED = 50;
@@ -14,15 +15,7 @@ const NONE = '';
 const labelOf = (option) => option.label;
 
 /** The platform's picker. A long list gets a search box, and a search with one match chooses it. */
-export default function SelectField({
-  label,
-  options,
-  placeholder,
-  value,
-  onChange,
-  error,
-  disabled,
-}) {
+function SelectField({ label, options, placeholder, value, onChange, error, disabled }) {
   const [search, setSearch] = useState('');
   const found = matching(options, search, labelOf);
   const chosen = options.filter((option) => option.value === value);
@@ -71,6 +64,8 @@ export default function SelectField({
     </Field>
   );
 }
+
+export default steady(SelectField, 'onChange');
 
 const styles = StyleSheet.create({
   box: { ...inputBox, overflow: 'hidden', paddingHorizontal: space.s },

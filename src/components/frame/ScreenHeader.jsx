@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { createContext, useContext } from 'react';
+import { memo, createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radius, space, touch } from '../../constants/theme.js';
@@ -9,7 +9,7 @@ import IconButton from '../IconButton.jsx';
 /** What a role adds to its headers: `status` on every screen, and `tabAction` on its tabs. */
 export const HeaderExtrasContext = createContext({});
 
-export default function ScreenHeader({ title, subtitle, action, isTab, children }) {
+function ScreenHeader({ title, subtitle, action, isTab, children }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const { status, tabAction } = useContext(HeaderExtrasContext);
@@ -55,6 +55,8 @@ export default function ScreenHeader({ title, subtitle, action, isTab, children 
     </View>
   );
 }
+
+export default memo(ScreenHeader);
 
 const styles = StyleSheet.create({
   header: {

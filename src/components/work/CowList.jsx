@@ -28,5 +28,5 @@ export default function CowList({ cows, onOpen, ...props }) {
     ({ item }) => <CowCard cow={item} repeated={repeats.has(item.id)} onOpen={onOpen} />,
     [repeats, onOpen],
   );
-  return <CardList items={items} renderItem={renderItem} empty={EMPTY} {...props} />;
+  return <CardList items={items} renderItem={renderItem} empty={EMPTY} windowSize={3} {...props} />;
 }

@@ -29,7 +29,7 @@ export default function PlannedEntryScreen({ route }) {
   const { entry, date } = route.params;
   const { call, newId } = useServices();
   const { users, farms } = useDirectory();
-  const returnToDay = useReturnToDay('Planning');
+  const returnToDay = useReturnToDay('Planning', date);
   const [id] = useState(() => entry?.id ?? newId());
 
   const form = useForm({

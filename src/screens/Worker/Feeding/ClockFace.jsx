@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText.jsx';
 import Badge from '../../../components/Badge.jsx';
@@ -9,7 +10,7 @@ import RunningClock from './RunningClock.jsx';
 
 const NOT_STARTED = { label: 'not started', tone: 'neutral' };
 
-export default function ClockFace({ record, entry }) {
+function ClockFace({ record, entry }) {
   return (
     <Card>
       <View style={styles.face}>
@@ -30,6 +31,8 @@ export default function ClockFace({ record, entry }) {
     </Card>
   );
 }
+
+export default memo(ClockFace);
 
 const styles = StyleSheet.create({
   face: { alignItems: 'center', gap: space.s, paddingVertical: space.s },

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import Card from '../../../components/Card.jsx';
 import DetailRow from '../../../components/DetailRow.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
 import { formatPause, formatSpan } from '../../../utils/formatTime.js';
 import RunningClock from './RunningClock.jsx';
 
-export default function PauseList({ record }) {
+function PauseList({ record }) {
   if (!record?.pauses.length) return null;
   return (
     <Card>
@@ -22,3 +23,5 @@ export default function PauseList({ record }) {
     </Card>
   );
 }
+
+export default memo(PauseList);

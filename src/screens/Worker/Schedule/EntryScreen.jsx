@@ -19,7 +19,7 @@ export default function EntryScreen({ navigation, route }) {
   const { entry: seen = null, date } = route.params;
   const store = useWorkerStore();
   const { confirm } = usePrompts();
-  const returnToDay = useReturnToDay('Schedule');
+  const returnToDay = useReturnToDay('Schedule', date);
   const farms = useTable(FARMS);
   const entry = useRecord(ENTRIES, seen?.id);
   const farm = farms.get(entry?.farmId);

@@ -38,7 +38,7 @@ export default function ScheduleScreen({ navigation }) {
       title={farmName(farms.get(entry.farmId))}
       lines={[farms.get(entry.farmId)?.town, entry.note]}
       overlaps={overlapsAnother(entry, entries)}
-      onPress={() => navigation.navigate('Entry', { entry })}
+      onPress={() => navigation.navigate('Entry', { entry, date })}
     >
       <WorkButton entry={entry} />
     </EntryCard>

@@ -4,9 +4,10 @@ import Chip from '../../../components/form/Chip.jsx';
 import Field from '../../../components/form/Field.jsx';
 import { CLAW_LABELS } from '../../../constants/labels.js';
 import { palette, radius, space } from '../../../constants/theme.js';
+import steady from '../../../components/steady.jsx';
 
 /** The claws as they stand on the cow, seen from above with her head up. Blocks are on the outside. */
-export default function ClawGrid({ cow, onChange }) {
+function ClawGrid({ onChange, ...cow }) {
   const side = (claws, direction) => (
     <View style={styles.side}>
       {claws.map((claw) => (
@@ -43,6 +44,8 @@ export default function ClawGrid({ cow, onChange }) {
     </Field>
   );
 }
+
+export default steady(ClawGrid, 'onChange');
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', gap: space.s },

@@ -1,17 +1,14 @@
-import { StyleSheet, View } from 'react-native';
-import { FINDINGS, LAME_SCORES, toggleFinding } from '../../../../functions/domain/trimming.js';
-import Chip from '../../../components/form/Chip.jsx';
+import { LAME_SCORES } from '../../../../functions/domain/trimming.js';
 import ChoiceField from '../../../components/form/ChoiceField.jsx';
-import Field from '../../../components/form/Field.jsx';
 import TextField from '../../../components/form/TextField.jsx';
-import { FINDING_LABELS, YES_OR_NO } from '../../../constants/labels.js';
-import { space } from '../../../constants/theme.js';
+import { YES_OR_NO } from '../../../constants/labels.js';
 import ClawGrid from './ClawGrid.jsx';
+import FindingChips from './FindingChips.jsx';
 
 const SCORES = LAME_SCORES.map((value) => ({ value, label: String(value) }));
 
 export default function CowFields({ form, idRef, autoFocus }) {
-  const cow = form.values;
+  const { claws, blockedClaws, findings } = form.values;
   return (
     <>
       <TextField
@@ -28,28 +25,11 @@ export default function CowFields({ form, idRef, autoFocus }) {
         onSubmitEditing={({ nativeEvent }) => form.submit({ cowId: nativeEvent.text })}
         {...form.field('cowId')}
       />
-      <ClawGrid cow={cow} onChange={form.change} />
-      <Field label="Findings">
-        <View role="group" aria-label="Findings" style={styles.findings}>
-          {FINDINGS.map((finding) => (
-            <Chip
-              key={finding}
-              title={FINDING_LABELS[finding]}
-              chosen={cow.findings.includes(finding)}
-              style={styles.finding}
-              onPress={() => form.change(toggleFinding(cow, finding))}
-            />
-          ))}
-        </View>
-      </Field>
+      <ClawGrid claws={claws} blockedClaws={blockedClaws} onChange={form.change} />
+      <FindingChips findings={findings} onChange={form.change} />
       <ChoiceField label="Lame score" options={SCORES} {...form.field('lameScore')} />
       <ChoiceField label="Bandage" options={YES_OR_NO} {...form.field('bandage')} />
       <TextField label="Note" multiline {...form.field('note')} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  findings: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-  finding: { flexBasis: '45%' },
-});

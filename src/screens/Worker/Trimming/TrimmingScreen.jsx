@@ -1,14 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { FARMS, SESSIONS } from '../../../../functions/domain/documents.js';
 import AppText from '../../../components/AppText.jsx';
 import Button from '../../../components/Button.jsx';
 import FormFailure from '../../../components/form/FormFailure.jsx';
 import Screen from '../../../components/frame/Screen.jsx';
-import Notice from '../../../components/Notice.jsx';
-import SectionTitle from '../../../components/SectionTitle.jsx';
-import CowList from '../../../components/work/CowList.jsx';
-import LockedNotice from '../../../components/work/LockedNotice.jsx';
 import { useFinishSession } from '../../../hooks/worker/useFinishSession.js';
 import { useNextCowForm } from '../../../hooks/worker/useNextCowForm.js';
 import { useSessionCows } from '../../../hooks/worker/useSessionCows.js';
@@ -17,11 +12,13 @@ import { counted, dotted, farmName } from '../../../utils/describe.js';
 import { formatDay } from '../../../utils/formatTime.js';
 import MissingRecordScreen from '../MissingRecordScreen.jsx';
 import CowFields from './CowFields.jsx';
+import SessionBody, { FieldsContext } from './SessionBody.jsx';
 
 function Session({ session }) {
-  const navigation = useNavigation();
   const farm = useRecord(FARMS, session.farmId);
   const cows = useSessionCows(session);
+  // The list lies below the form, so it redraws after the form is ready for the next cow.
+  const listed = { session: useDeferredValue(session), cows: useDeferredValue(cows) };
   const list = useRef(null);
   const idInput = useRef(null);
 
@@ -30,12 +27,10 @@ function Session({ session }) {
     idInput.current?.focus();
   });
   const finish = useFinishSession(session, form);
-  const openCow = useCallback((cow) => navigation.navigate('Cow', { cow }), [navigation]);
 
   const isOpen = session.status === 'open';
   const [adding, setAdding] = useState(isOpen || !form.isBlank);
   const count = counted(session.cowCount, 'cow');
-  const absent = session.cowCount - cows.length;
 
   const footer = adding ? (
     <>
@@ -59,27 +54,9 @@ function Session({ session }) {
       footer={footer}
       holdsList
     >
-      <CowList
-        ref={list}
-        cows={cows}
-        onOpen={session.locked ? undefined : openCow}
-        {...(absent > 0 && { empty: null })}
-        header={
-          <>
-            <LockedNotice record={session} />
-            {adding && <CowFields form={form} idRef={idInput} autoFocus />}
-            <SectionTitle title="Recorded" aside={count} />
-            <Notice
-              tone="waiting"
-              icon="cloud-download"
-              text={
-                absent > 0 &&
-                `${counted(absent, 'cow')} not on this phone yet. A signal brings the full list.`
-              }
-            />
-          </>
-        }
-      />
+      <FieldsContext value={adding && <CowFields form={form} idRef={idInput} autoFocus />}>
+        <SessionBody {...listed} listRef={list} />
+      </FieldsContext>
     </Screen>
   );
 }
