@@ -12,7 +12,7 @@ import {
 import { settleRecord, startTimer } from '../../functions/domain/feeding.js';
 import { workingDays } from '../../functions/domain/leave.js';
 import { newEntry } from '../../functions/domain/schedule.js';
-import { SOUND_COW, tallyCows } from '../../functions/domain/trimming.js';
+import { rowIdFrom, SOUND_COW, tallyCows } from '../../functions/domain/trimming.js';
 
 // Whole documents from a few fields, for the sample agency and the tests. Each builder gives a
 // `[path, record]` pair; `session` gives a list of them.
@@ -94,7 +94,12 @@ export function feeding({
   ];
 }
 
-export const cow = (fields) => ({ ...SOUND_COW, id: randomUUID(), note: null, ...fields });
+export const cow = (fields) => ({
+  ...SOUND_COW,
+  id: rowIdFrom(randomUUID()),
+  note: null,
+  ...fields,
+});
 
 export function session({ cows = [{ cowId: '1' }], date = day(), ...fields } = {}) {
   const head = {

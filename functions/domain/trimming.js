@@ -56,6 +56,9 @@ export function toggleFinding(cow, finding) {
   return { ...cow, findings: finding === 'none' || !found.length ? ['none'] : found };
 }
 
+/** A session lists every row's id and travels with each change, so rows get 48 random bits. */
+export const rowIdFrom = (uuid) => uuid.slice(-12);
+
 /** What these rows add to their session's counts. */
 export const tallyCows = (cows) => ({
   cowCount: cows.length,

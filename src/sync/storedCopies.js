@@ -24,14 +24,17 @@ const isCopy = ({ loadedFrom, path, records }) =>
 function toValues({ tables, cowStamps, loadedFrom, lastSyncAt }, now) {
   const values = new Map();
   const from = recordsKeptFrom(now);
+  const withCows = sessionsWithCowsKept(recordsOf(tables, SESSIONS), now);
+  // The ids of rows that are not kept would take most of the room.
+  const slim = (one) => (one.rowIds && !withCows.includes(one) ? { ...one, rowIds: [] } : one);
   for (const path of [FARMS, ENTRIES, LEAVE, SESSIONS, FEEDINGS]) {
     const kept = recordsOf(tables, path).filter((record) => isKept(record, from));
     for (const [part, records] of groupBy(kept, (record) => record.date ?? record.id[0])) {
-      values.set(`${path}/${part}`, { path, records });
+      values.set(`${path}/${part}`, { path, records: records.map(slim) });
     }
   }
 
-  for (const session of sessionsWithCowsKept(recordsOf(tables, SESSIONS), now)) {
+  for (const session of withCows) {
     const path = cowsOf(session.id);
     values.set(path, { path, records: recordsOf(tables, path), stamp: cowStamps[path] ?? null });
   }
@@ -40,6 +43,13 @@ function toValues({ tables, cowStamps, loadedFrom, lastSyncAt }, now) {
     values.set(SYNC_STATE, { lastSyncAt, loadedFrom: loadedFrom > from ? loadedFrom : from });
   }
   return values;
+}
+
+function withoutHistory(values, now) {
+  const today = dateOf(now);
+  const isCurrent = (one) =>
+    one.recordedAt ? dateOf(one.recordedAt) >= today : isKept(one, today);
+  return new Map([...values].filter(([, value]) => value?.records?.some(isCurrent)));
 }
 
 function fromValues(values) {
@@ -68,10 +78,11 @@ export function openStoredCopies({ storage, userId, now, report }) {
     names.forEach((name) => onDisk.delete(name));
   }
 
-  async function save(copies) {
-    const values = toValues(copies, now());
+  const dropAllBut = (values) => drop([...onDisk.keys()].filter((name) => !values.has(name)));
+
+  async function tryStoring(values) {
     const changed = [...values].filter(([name, value]) => !isEqual(value, onDisk.get(name)));
-    await drop([...onDisk.keys()].filter((name) => !values.has(name)));
+    await dropAllBut(values);
     try {
       await shelf.write(changed);
       onDisk = values;
@@ -80,15 +91,12 @@ export function openStoredCopies({ storage, userId, now, report }) {
       // Better missing than stale: a stale timer would be carried on from the wrong state.
       await drop([SYNC_STATE, ...changed.map(([name]) => name)]);
     }
+    return onDisk === values;
   }
 
-  function dropHistory() {
-    const today = dateOf(now());
-    const isCurrent = (value) =>
-      value?.records?.some((one) =>
-        one.recordedAt ? dateOf(one.recordedAt) >= today : isKept(one, today),
-      );
-    return drop([...onDisk.keys()].filter((name) => !isCurrent(onDisk.get(name))));
+  async function save(copies) {
+    const values = toValues(copies, now());
+    if (!(await tryStoring(values))) await tryStoring(withoutHistory(values, now()));
   }
 
   return {
@@ -97,7 +105,7 @@ export function openStoredCopies({ storage, userId, now, report }) {
       return fromValues(onDisk);
     },
     save: (copies) => turn.runExclusive(() => save(copies)),
-    dropHistory: () => turn.runExclusive(dropHistory),
+    dropHistory: () => turn.runExclusive(() => dropAllBut(withoutHistory(onDisk, now()))),
     dropAll: () => turn.runExclusive(async () => drop(await shelf.names())),
     idle: () => turn.runExclusive(() => {}),
   };

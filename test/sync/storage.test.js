@@ -6,6 +6,7 @@ import { addCow, startSession } from '../../src/sync/commands/trimmingCommands.j
 import { openStoredCopies } from '../../src/sync/storedCopies.js';
 import { eventually } from '../support/server.js';
 import { backOnline, databaseOf, OFFLINE, phoneInBarn, server } from '../support/syncRig.js';
+import { memoryStorage } from '../support/memoryStorage.js';
 
 const PLANNED = entry({ taskType: 'hoof_trimming' });
 const keysOf = ({ storage }, kind) =>
@@ -114,4 +115,25 @@ test('the cow past the limit of a session is refused on the phone', async () => 
   const [full] = session({ cowCount: rowIds.length, rowIds });
   const { phone } = await trimming(0, full);
   await assert.rejects(phone.perform(addCow(full[1], cow({ cowId: '7' }))), /at most 2000 cows/);
+});
+
+test("with no room for history, today's schedule is still there after a restart", async () => {
+  await server.reset(Array.from({ length: 60 }, (_, back) => entry({ date: day(-back) })));
+  const phone = await phoneInBarn({ storage: Object.assign(memoryStorage(), { capacity: 5000 }) });
+  assert.deepEqual(
+    [phone.shows(ENTRIES).map(({ date }) => date), phone.shows(FARMS).length],
+    [[day()], 2],
+  );
+});
+
+test('a cow added offline to a session whose rows are not kept counts on top of them', async () => {
+  await server.reset(
+    session({ id: 'old', date: day(-30), cows: [{ cowId: '1' }, { cowId: '2' }] }),
+  );
+  const phone = await phoneInBarn();
+  assert.deepEqual(phone.shows(SESSIONS)[0].rowIds, []);
+  await phone.addCows(phone.shows(SESSIONS)[0], 1);
+  assert.equal(phone.shows(SESSIONS)[0].cowCount, 3);
+  await backOnline(phone);
+  assert.equal((await server.read(SESSIONS, 'old')).rowIds.length, 3);
 });

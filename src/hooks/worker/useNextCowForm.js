@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { useEffect, useRef, useState } from 'react';
-import { SOUND_COW } from '../../../functions/domain/trimming.js';
+import { rowIdFrom, SOUND_COW } from '../../../functions/domain/trimming.js';
 import { addCow } from '../../sync/commands/trimmingCommands.js';
 import { useServices } from '../useServices.js';
 import { useCowForm } from './useCowForm.js';
@@ -14,7 +14,8 @@ export function useNextCowForm(session, onReady) {
   const store = useWorkerStore();
   const { newId } = useServices();
   const draft = useDraft(`cow-${session.id}`);
-  const [rowId, setRowId] = useState(newId);
+  const newRowId = () => rowIdFrom(newId());
+  const [rowId, setRowId] = useState(newRowId);
   const savedAt = useRef(-Infinity);
 
   // A draft whose row exists was saved just before the app was killed.
@@ -30,7 +31,7 @@ export function useNextCowForm(session, onReady) {
     await store.perform(addCow(session, { ...cow, id: rowId }));
     savedAt.current = performance.now();
     form.reset(SOUND_COW);
-    setRowId(newId());
+    setRowId(newRowId());
     onReady();
   }
 

@@ -26,7 +26,7 @@ function recounted(session, step, { rowIds = session.rowIds, added = [], removed
   const [plus, minus] = [tallyCows(added), tallyCows(removed)];
   return changed(session, step, {
     rowIds,
-    cowCount: rowIds.length,
+    cowCount: session.cowCount + plus.cowCount - minus.cowCount,
     blockCount: session.blockCount + plus.blockCount - minus.blockCount,
     bandageCount: session.bandageCount + plus.bandageCount - minus.bandageCount,
   });
