@@ -51,7 +51,8 @@ main(async () => {
   await admin.putAll(sampleAgency());
   printWhatIsSent(admin.firestore);
 
-  const expo = start('expo', ['start', 'dev', '--port', APP_PORT, lan ? '--lan' : '--localhost'], {
+  const expo = start('expo', ['start', '--port', APP_PORT, lan ? '--lan' : '--localhost'], {
+    cwd: import.meta.dirname,
     env: { REACT_NATIVE_PACKAGER_HOSTNAME: host, EXPO_UNSTABLE_HEADLESS: '1' },
   });
   const expoStopped = once(expo, 'exit').then(() => Promise.reject(new Error('Expo stopped.')));

@@ -7,7 +7,8 @@ process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK}:${PORTS.firestore}`;
 process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK}:${PORTS.auth}`;
 process.env.METADATA_SERVER_DETECTION = 'none';
 
-const WRITES_PER_BATCH = 500;
+// The emulator takes 4 MB a request, and a large session is 25 kB.
+const WRITES_PER_BATCH = 250;
 
 /** The server's own access to one project in the emulators. */
 export function openAdmin(projectId) {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { FAULTS } from './faultyPhone.js';
 import { OFFICE_ACTS } from './officeActs.js';
 import { WORKER_TAPS } from './workerTaps.js';

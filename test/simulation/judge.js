@@ -33,7 +33,7 @@ const matches = (record, fields) =>
     ? Object.entries(fields).every(([name, value]) => isDeepStrictEqual(record[name], value))
     : !record && fields === null;
 
-function isFairRejection(act, { ledger, held }) {
+function isFairRejection(act, { ledger, commits, held }) {
   const head = held.get(headOf(act.key));
   const others = ledger.filter(
     (other) => other.by !== act.by && other.docIds.includes(act.docIds[0]),
@@ -49,8 +49,8 @@ function isFairRejection(act, { ledger, held }) {
     'cow-gone': !held.has(act.key),
     newer: byOtherPhone,
     started: byOtherPhone,
-    'needs-cow': byOtherPhone,
-    'has-cows': byOtherPhone,
+    'needs-cow': byOtherPhone || head?.status === 'finished',
+    'has-cows': commits.some(({ key }) => key.startsWith(`${act.key}/`)),
   }[act.rejection];
 }
 
