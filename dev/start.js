@@ -53,7 +53,12 @@ main(async () => {
 
   const expo = start('expo', ['start', '--port', APP_PORT, lan ? '--lan' : '--localhost'], {
     cwd: import.meta.dirname,
-    env: { REACT_NATIVE_PACKAGER_HOSTNAME: host, EXPO_UNSTABLE_HEADLESS: '1' },
+    env: {
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+      EXPO_UNSTABLE_HEADLESS: '1',
+      // Expo listens on "localhost", which on some machines means IPv6 first.
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first`,
+    },
   });
   const expoStopped = once(expo, 'exit').then(() => Promise.reject(new Error('Expo stopped.')));
   const crashed = Promise.race([emulators.crashed, expoStopped]);

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { palette, raised, space } from '../../src/constants/theme.js';
-import { airplaneMode } from './airplaneMode.js';
+import { airplaneMode } from './browserNetwork.js';
 
 const PHONE_WIDTH = 440;
 const SWITCH_STYLE = { padding: space.s, font: '14px system-ui', color: palette.forest };

@@ -53,7 +53,12 @@ export function driver(page, server) {
     },
 
     start: () => page.goto(APP_URL),
-    setOffline: (offline) => page.context().setOffline(offline),
+    async setOffline(offline) {
+      await page.context().setOffline(offline);
+      // A machine without a network sends no event, so the dev app finds out by its next probe.
+      if (!offline && !(await page.evaluate(() => navigator.onLine)))
+        await page.waitForTimeout(1500);
+    },
     setClock: (instant) => page.clock.setFixedTime(instant),
 
     /** Taps each button with the phone's clock at its time. */
