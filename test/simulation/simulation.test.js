@@ -15,7 +15,7 @@ test('two phones and the office lose and repeat nothing under random faults', as
 test('without the receipt, the same judge fails a lost reply', async () => {
   const events = [
     { kind: 'fault', name: 'lost reply', dice: 1 },
-    { kind: 'tap', name: 'editCow' },
+    { kind: 'tap', name: 'stopOrCorrect' },
     { kind: 'relief', name: 'waitForSync' },
   ];
   await runEpisode(events);

@@ -34,6 +34,9 @@ export async function openApp(browser, server, options) {
 export function driver(page, server) {
   const role = (kind, name) => page.getByRole(kind, { name, exact: true });
   const field = (label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+  // On a machine without a network there is no event, and the dev app goes by its next probe.
+  const untilOnline = async () =>
+    (await page.evaluate(() => navigator.onLine)) || page.waitForTimeout(1000);
   const app = {
     page,
     role,
@@ -52,12 +55,10 @@ export function driver(page, server) {
       for (const [label, value] of Object.entries(values)) await field(label).fill(value);
     },
 
-    start: () => page.goto(APP_URL),
+    start: () => page.goto(APP_URL).then(untilOnline),
     async setOffline(offline) {
       await page.context().setOffline(offline);
-      // A machine without a network sends no event, so the dev app finds out by its next probe.
-      if (!offline && !(await page.evaluate(() => navigator.onLine)))
-        await page.waitForTimeout(1500);
+      if (!offline) await untilOnline();
     },
     setClock: (instant) => page.clock.setFixedTime(instant),
 
