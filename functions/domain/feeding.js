@@ -4,7 +4,7 @@ import { Refusal } from './refusal.js';
 
 const LONG_DAY_MINUTES = 14 * 60;
 
-export const clipPauses = ({ startAt, endAt, pauses }) =>
+const clipPauses = ({ startAt, endAt, pauses }) =>
   pauses
     .map(({ from, to }) => ({ from: Math.max(from, startAt), to: Math.min(to ?? endAt, endAt) }))
     .filter(({ from, to }) => to > from);

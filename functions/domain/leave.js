@@ -5,7 +5,7 @@ import { boolean, object } from 'yup';
 import { choiceField, dateField, lastDayField, noteField } from './fields.js';
 import { LIMITS } from './limits.js';
 
-export const LEAVE_TYPES = ['holiday', 'unpaid', 'special'];
+const LEAVE_TYPES = ['holiday', 'unpaid', 'special'];
 
 export function workingDays({ startDate, endDate, halfDay }) {
   if (endDate < startDate) return 0;

@@ -3,7 +3,7 @@ import { isTime } from './calendar.js';
 import { choiceField, dateField, idField, noteField, timeField } from './fields.js';
 import { Refusal } from './refusal.js';
 
-export const TASK_TYPES = ['hoof_trimming', 'feeding', 'contract_feeding', 'milking', 'other'];
+const TASK_TYPES = ['hoof_trimming', 'feeding', 'contract_feeding', 'milking', 'other'];
 export const OVERLAP_MESSAGE = 'Overlaps another entry';
 
 export const entrySchema = object({

@@ -2,7 +2,7 @@ import { array, boolean, number, object } from 'yup';
 import { cleanCowId, cowIdentity, isValidCowId } from './cowId.js';
 import { choiceField, noteField, textField } from './fields.js';
 
-export const CLAWS = ['LF', 'RF', 'LH', 'RH'];
+const CLAWS = ['LF', 'RF', 'LH', 'RH'];
 export const LAME_SCORES = [1, 2, 3, 4, 5];
 export const FINDINGS = [
   'none',
