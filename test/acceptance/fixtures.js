@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { LOOPBACK } from '../../dev/project.js';
 import { formatDate } from '../../src/utils/formatTime.js';
 import { openApp } from '../support/browser.js';
-import { openServer } from '../support/server.js';
+import { clearOfMidnight, openServer } from '../support/server.js';
 
 export { expect };
 export const server = openServer();
@@ -16,6 +16,7 @@ const SDK_PROBE = 'https://www.google.com/images/cleardot.gif';
 export const test = base.extend({
   /** `open(userId)` gives a phone on which that user has signed in with a mailed code. */
   async open({ browser }, provide) {
+    await clearOfMidnight();
     const apps = [];
     const faults = [];
     await provide(async (userId, { clock, ...options } = {}) => {

@@ -4,7 +4,7 @@ import { at } from '../../dev/seed/builders.js';
 import { RUN_FOLDER } from '../../dev/tools/emulators.js';
 import { chromiumPath } from '../../dev/tools/prerequisites.js';
 
-export const APP_URL = `http://${LOOPBACK}:8082/`;
+const APP_URL = `http://${LOOPBACK}:8082/`;
 
 export const launchOptions = () => ({
   executablePath: chromiumPath(),

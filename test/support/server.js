@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LOOPBACK, PORTS, PROJECT_ID, SENT_MAIL } from '../../dev/project.js';
-import { farm, user } from '../../dev/seed/builders.js';
+import { at, day, farm, user } from '../../dev/seed/builders.js';
 import { openAdmin } from '../../dev/tools/admin.js';
 
 export const AGENCY = [
@@ -10,6 +10,13 @@ export const AGENCY = [
   farm({ id: 'farm', name: 'De Lindehoeve' }),
   farm({ id: 'rietland', name: 'Rietland Dairy', town: 'Kampen' }),
 ];
+
+/** Tests date their documents today, so none may begin just before the day ends. */
+export async function clearOfMidnight() {
+  const left = at(day(1), '00:00') - Date.now();
+  if (left < 120_000) await sleep(left + 100);
+}
+await clearOfMidnight();
 
 /** Repeats an assertion until it holds. The deadline only ends a test that has already failed. */
 export async function eventually(check, deadlineMs = 60_000) {
