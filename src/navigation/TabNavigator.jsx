@@ -38,7 +38,7 @@ export default function TabNavigator({ tabs, aboveBar }) {
             // A long label gets more of the width, so "Leave requests" fits on a small phone.
             tabBarItemStyle: { flex: Math.max(name.length, 9) },
             tabBarBadge: count,
-            tabBarAccessibilityLabel: count ? `${name}, ${count} waiting` : name,
+            tabBarAccessibilityLabel: count ? `${count} ${name} waiting` : name,
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
             ),

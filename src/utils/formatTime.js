@@ -8,7 +8,7 @@ export const formatDate = (date, pattern) => format(parseISO(date), pattern);
 
 export function formatDay(date) {
   const isThisYear = date.startsWith(String(new Date().getFullYear()));
-  return formatDate(date, isThisYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  return formatDate(date, isThisYear ? 'EEE d MMM' : 'd MMM yyyy');
 }
 
 export const formatDays = (from, to) =>

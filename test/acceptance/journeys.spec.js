@@ -147,3 +147,25 @@ test("a planner and an offline worker change one entry: the planner's version st
   await worker.tap('Dismiss for good');
   await expect(worker.text(/rejected/i)).toHaveCount(0);
 });
+
+test("a feeder's round of eight farms and on to a ninth, on a small phone", async ({ open }) => {
+  const hours = [10, 11, 12, 13, 14, 15, 16, 17, 18];
+  await server.reset(
+    hours.map((hour) => entry({ startTime: `${hour}:00`, endTime: `${hour}:45` })),
+  );
+  const worker = await open('worker', {
+    clock: at(day(), '10:00'),
+    viewport: { width: 360, height: 640 },
+  });
+  for (const hour of hours.slice(0, 8)) {
+    // The browser reports the end of a scroll 100 ms late, and no finger is that quick.
+    await worker.button('Start work').first().click({ delay: 500 });
+    await worker.tapAt(day(), { [`${hour}:00`]: 'Start', [`${hour}:40`]: 'Stop' });
+    await worker.tap('Save');
+    await expect(worker.button(new RegExp(`^${hour}:00.*done`))).toBeInViewport();
+  }
+  await sees(worker.button('Start work'));
+  await worker.tab('Work log');
+  await sees(worker.text('5 h 20 · 0 cows'));
+  await stored(FEEDINGS).toHaveLength(8);
+});

@@ -12,7 +12,7 @@ test("a worker's change notifies once, and is counted until acknowledged, on any
   await addEntry(worker, { Date: day(40) });
   await stored(SENT_PUSHES).toMatchObject([{ tokens: ['dev-token-web'] }]);
 
-  await sees(planner.role('tab', 'Planning, 1 waiting'));
+  await sees(planner.role('tab', '1 Planning waiting'));
   await planner.tap('Review 1 change by workers');
   await planner.tap('Acknowledge');
   await sees(planner.text('All acknowledged'));

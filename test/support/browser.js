@@ -47,7 +47,7 @@ export function driver(page, server) {
 
     tap: (name) => role('button', name).click(),
     tick: (name) => role('checkbox', name).click(),
-    tab: (name) => role('tab', new RegExp(`^${name}(,|$)`)).click(),
+    tab: (name) => role('tab', new RegExp(`${name}( waiting)?$`)).click(),
     choose: (group, name) =>
       role('radiogroup', group).getByRole('radio', { name, exact: true }).click(),
     pick: (label, option) => field(label).selectOption({ label: option }),
