@@ -3,9 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { day, entry, feeding, session } from '../../dev/seed/builders.js';
 import { cowsOf, ENTRIES, SESSIONS } from '../../functions/domain/documents.js';
 import { Refusal } from '../../functions/domain/refusal.js';
-import { createDatabase } from '../../src/services/database.js';
 import { STEP_TYPES } from '../../src/sync/steps/applySteps.js';
-import { connectAs, disconnectAll } from '../support/clients.js';
+import { disconnectAll, workerDatabase } from '../support/clients.js';
 import { eventually, openServer } from '../support/server.js';
 import { openFaultyPhone } from './faultyPhone.js';
 import { documentsOf, headOf, judge } from './judge.js';
@@ -122,12 +121,7 @@ export async function runEpisode(events, { counts = {}, withReceipt = true } = {
   const facts = { ledger, commits: [], unsavedNotes: [], locked: new Map() };
   const count = (name) => (counts[name] = (counts[name] ?? 0) + 1);
 
-  const connect = (userId) =>
-    observed(
-      createDatabase(connectAs(server.projectId, userId, 'worker')),
-      facts.commits,
-      withReceipt,
-    );
+  const connect = (userId) => observed(workerDatabase(server, userId), facts.commits, withReceipt);
   const open = (name) =>
     openFaultyPhone(name, {
       signedIn: connect('worker'),

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { SEED as seed } from '../support/seed.js';
+import { repairs } from '../support/streamRepair.js';
 import { runEpisode } from './episode.js';
 import { episodes } from './events.js';
 import { FAULTS } from './faultyPhone.js';
@@ -22,6 +23,10 @@ await fc.assert(playing({ counts }), options);
 
 const faults = FAULTS.reduce((sum, name) => sum + counts[name], 0);
 assert.ok(counts.tap >= 10_000 && faults >= 1000, 'The run was too short.');
+console.log(
+  `Reconnections for the emulator's own faults: ${repairs.garbled} after a garbled stream, ` +
+    `${repairs.missed} after a missed write.`,
+);
 console.log(FAULTS.map((name) => `${name}: ${counts[name]}`).join(', '));
 console.log(
   `${counts.tap} saved actions, ${counts.office} by the office, ${faults} faults: ` +

@@ -2,7 +2,8 @@ import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { LOOPBACK, PORTS } from '../../dev/project.js';
-import { repairGarbledStreams } from './streamRepair.js';
+import { createDatabase } from '../../src/services/database.js';
+import { repairGarbledStreams, repairingMissedWrites } from './streamRepair.js';
 
 const connected = [];
 repairGarbledStreams(connected);
@@ -14,6 +15,12 @@ export function connectAs(projectId, userId, role, port = PORTS.firestore) {
   connectFirestoreEmulator(firestore, LOOPBACK, port, options);
   connected.push(firestore);
   return firestore;
+}
+
+/** The app's database as a worker has it. */
+export function workerDatabase(server, userId) {
+  const firestore = connectAs(server.projectId, userId, 'worker');
+  return repairingMissedWrites(createDatabase(firestore), firestore, server.store);
 }
 
 export function disconnectAll() {

@@ -1,11 +1,10 @@
 import { after, afterEach } from 'node:test';
-import { createDatabase } from '../../src/services/database.js';
-import { connectAs, disconnectAll } from './clients.js';
+import { disconnectAll, workerDatabase } from './clients.js';
 import { closePhones, NO_SIGNAL, openPhone } from './phone.js';
 import { openServer } from './server.js';
 
 export const server = openServer('demo-sync');
-export const databaseOf = (userId) => createDatabase(connectAs(server.projectId, userId, 'worker'));
+export const databaseOf = (userId) => workerDatabase(server, userId);
 export const database = databaseOf('worker');
 
 export const OFFLINE = { database: NO_SIGNAL, online: false };
