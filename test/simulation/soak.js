@@ -19,7 +19,8 @@ assert.ok(
 console.log(`Without the receipt, episode ${blind.numRuns} fails, as it should.`);
 
 const counts = {};
-await fc.assert(playing({ counts }), options);
+const { failed, numRuns, errorInstance } = await fc.check(playing({ counts }), options);
+if (failed) throw new Error(`Episode ${numRuns} failed.`, { cause: errorInstance });
 
 const faults = FAULTS.reduce((sum, name) => sum + counts[name], 0);
 assert.ok(counts.tap >= 10_000 && faults >= 1000, 'The run was too short.');

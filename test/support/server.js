@@ -48,12 +48,14 @@ export function openServer(projectId = PROJECT_ID) {
     read: admin.store.read,
     update: (path, id, fields) => admin.store.batch(({ update }) => update(path, id, fields)),
 
-    async reset(documents = [], agency = AGENCY) {
-      const url = `http://${LOOPBACK}:${PORTS.firestore}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
-      const { ok, status } = await fetch(url, { method: 'DELETE' });
-      if (!ok) throw new Error(`The emulator did not clear its data: ${status}`);
-      await admin.putAll([...agency, ...documents]);
-    },
+    // The emulator fails a write that it tries to tell to a listener whose stream is just closing.
+    reset: (documents = [], agency = AGENCY) =>
+      eventually(async () => {
+        const url = `http://${LOOPBACK}:${PORTS.firestore}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
+        const { ok, status } = await fetch(url, { method: 'DELETE' });
+        if (!ok) throw new Error(`The emulator did not clear its data: ${status}`);
+        await admin.putAll([...agency, ...documents]);
+      }),
 
     /** Runs a callable's handler in this process. */
     run: async (handler, input, context) =>
