@@ -52,8 +52,21 @@ const SUITES = {
   async bench() {
     chromiumPath();
     await bundleForBrowser();
-    await startEmulators();
-    await run('node', ['test/bench/bench.js', ...process.argv.slice(3)]);
+    for (const part of [
+      'sync',
+      'empty',
+      'worker usual',
+      'planner usual',
+      'worker large',
+      'planner large',
+    ]) {
+      // An emulator goes on serving a closed page's listeners, and reruns their queries in each write.
+      const emulators = await startEmulators();
+      await run('node', ['test/bench/measure.js', ...part.split(' ')]);
+      await emulators.stop();
+    }
+    await run('node', ['test/bench/measure.js', 'starts']);
+    await run('node', ['test/bench/report.js']);
   },
 };
 

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { PROJECT_ID } from '../project.js';
 import { requireEmulatorTools, requireFreePort } from './prerequisites.js';
-import { ROOT, start } from './processes.js';
+import { ROOT, start, stop } from './processes.js';
 
 export const RUN_FOLDER = join(ROOT, 'test/.run');
 const CONFIG = join(ROOT, 'test/firebase.json');
@@ -43,5 +43,5 @@ export async function startEmulators(only = 'auth,firestore,functions') {
     });
   });
   await Promise.race([ready, crashed]);
-  return { crashed };
+  return { crashed, stop: () => stop(cli) };
 }

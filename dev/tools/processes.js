@@ -33,15 +33,16 @@ export async function run(command, args, options) {
   if (code !== 0) throw new Error(`"${[command, ...args.slice(0, 3)].join(' ')}" failed.`);
 }
 
+export function stop(child) {
+  process.kill(-child.pid, 'SIGINT');
+  return once(child, 'exit');
+}
+
 let ending;
 function end(exitCode, message) {
   if (ending) return;
   if (message) console.error(`\n${message}`);
-  const exits = [...running].map((child) => {
-    process.kill(-child.pid, 'SIGINT');
-    return once(child, 'exit');
-  });
-  ending = Promise.all(exits).then(() => process.exit(exitCode));
+  ending = Promise.all([...running].map(stop)).then(() => process.exit(exitCode));
 }
 
 /** Runs a script's work, and stops all that it started however it ends. */
