@@ -10,10 +10,10 @@ const keyOf = ({ path, id }) => `${path}/${id}`;
 
 function readsOf(step) {
   const { path, alsoReads } = STEP_TYPES[step.type];
-  return [{ path, id: step.docId }, ...(alsoReads ? [alsoReads(step)] : [])];
+  return [{ path, id: step.docId }, alsoReads?.(step)].filter(Boolean);
 }
 
-/** The oldest steps that can share a commit. Steps on one document never change places. */
+/** The oldest steps that can share a commit. A step never passes one on a document that it reads. */
 export function takeRun(waiting, size) {
   const run = [];
   const reads = new Set();
@@ -23,7 +23,7 @@ export function takeRun(waiting, size) {
     const keys = readsOf(step).map(keyOf);
     const [document] = keys;
     const { alone } = STEP_TYPES[step.type];
-    if (!closed.has(document) && !(alone && reads.has(document))) {
+    if (!keys.some((key) => closed.has(key)) && !(alone && reads.has(document))) {
       run.push(step);
       keys.forEach((key) => reads.add(key));
     }

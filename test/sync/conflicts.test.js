@@ -20,6 +20,7 @@ import { withdrawLeave } from '../../src/sync/commands/leaveCommands.js';
 import { saveEntry } from '../../src/sync/commands/scheduleCommands.js';
 import {
   deleteCow,
+  discardSession,
   editCow,
   finishSession,
   saveAsNewSession,
@@ -131,6 +132,47 @@ test('a decision beats a late withdrawal, and a closed farm a new entry', async 
     ['decided', 'farm-inactive'],
   );
   assert.equal(phone.shows(LEAVE)[0].status, 'approved');
+});
+
+const STARTED = entry({ id: 'one', status: 'in_progress' });
+const openSession = (cows) => session({ id: 'open', status: 'open', scheduleEntryId: 'one', cows });
+const entryStatus = async () => (await server.read(ENTRIES, 'one')).status;
+
+for (const [outcome, close, seen, meanwhile] of [
+  ['has-cows', discardSession, [], [{ cowId: '1' }]],
+  ['needs-cow', finishSession, [{ cowId: '1' }], []],
+]) {
+  test(`an entry stays in progress when closing its session is turned down (${outcome})`, async () => {
+    const [head, ...rows] = openSession(seen);
+    await server.reset([STARTED, head, ...rows]);
+    const waiting = await phoneInBarn();
+    await waiting.perform(close(head[1]));
+    await server.putAll(openSession(meanwhile));
+
+    assert.deepEqual((await backOnline(waiting)).rejections, [outcome]);
+    assert.equal(await entryStatus(), 'in_progress');
+  });
+}
+
+test('a session emptied and discarded offline puts its entry back to planned', async () => {
+  const [head] = openSession([]);
+  await server.reset([STARTED, head]);
+  const waiting = await phoneInBarn();
+  await waiting.addCows(head[1], 1);
+  await waiting.perform(deleteCow(head[1], waiting.shows(cowsOf('open'))[0]));
+  await waiting.perform(discardSession(head[1]));
+
+  await backOnline(waiting);
+  assert.deepEqual([await entryStatus(), await server.all(SESSIONS)], ['planned', []]);
+});
+
+test('finishing a session marks its entry done, though another phone had put it back', async () => {
+  const [head, row] = openSession([{ cowId: '1' }]);
+  await server.reset([PLANNED, head, row]);
+  const waiting = await phoneInBarn();
+  await waiting.perform(finishSession(head[1]));
+  await backOnline(waiting);
+  assert.equal(await entryStatus(), 'done');
 });
 
 test('cows refused by a locked session become one new session, as last edited', async () => {

@@ -26,5 +26,6 @@ export const deleteEntry = (seen) => (context) => [
   },
 ];
 
-export const moveEntry = (entryId, status) =>
-  entryId ? [{ type: 'entry.move', docId: entryId, status }] : [];
+/** With `sessionId`, the entry moves only if that session was really finished or discarded. */
+export const moveEntry = (entryId, status, sessionId) =>
+  entryId ? [{ type: 'entry.move', docId: entryId, status, sessionId }] : [];

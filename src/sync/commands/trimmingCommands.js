@@ -1,5 +1,5 @@
 import { dateOf } from '../../../functions/domain/calendar.js';
-import { cowsOf, nextStamp, SESSIONS } from '../../../functions/domain/documents.js';
+import { cowsOf, ENTRIES, nextStamp, SESSIONS } from '../../../functions/domain/documents.js';
 import { Refusal } from '../../../functions/domain/refusal.js';
 import { findSameCow } from '../../../functions/domain/trimming.js';
 import { recordOf, recordsOf, tableOf } from '../tables.js';
@@ -37,16 +37,25 @@ export const startSession =
     return [sessionStep('session.start', session, now), ...moveEntry(entry.id, 'in_progress')];
   };
 
-const closeSession =
-  (type, entryStatus) =>
+export const finishSession =
+  (session) =>
+  ({ tables, now }) => {
+    const entryId = session.scheduleEntryId;
+    // Another phone can have started a session of its own on this entry, and discarded it.
+    const wasPutBack = recordOf(tables, ENTRIES, entryId)?.status === 'planned';
+    return [
+      sessionStep('session.finish', session, now),
+      ...(wasPutBack ? moveEntry(entryId, 'in_progress') : []),
+      ...moveEntry(entryId, 'done', session.id),
+    ];
+  };
+
+export const discardSession =
   (session) =>
   ({ now }) => [
-    sessionStep(type, session, now),
-    ...moveEntry(session.scheduleEntryId, entryStatus),
+    sessionStep('session.discard', session, now),
+    ...moveEntry(session.scheduleEntryId, 'planned', session.id),
   ];
-
-export const finishSession = closeSession('session.finish', 'done');
-export const discardSession = closeSession('session.discard', 'planned');
 
 const changeCow =
   (type) =>

@@ -1,8 +1,9 @@
-import { ENTRIES, FARMS } from '../../../functions/domain/documents.js';
+import { ENTRIES, FARMS, SESSIONS } from '../../../functions/domain/documents.js';
 import { editObstacle, newEntry, workerMayDelete } from '../../../functions/domain/schedule.js';
 import { put, remove } from '../tables.js';
 
 const STATUS_BEFORE = { in_progress: 'planned', done: 'in_progress', planned: 'in_progress' };
+const SESSION_STATUS = { done: 'finished', planned: undefined };
 
 function conflictWith(entry, step) {
   if (entry.status === 'cancelled') return 'cancelled';
@@ -39,13 +40,16 @@ function erase(entry, step) {
 }
 
 // Blind to the office's edits, and never an error: the work is what counts.
-const move = (entry, { status }) =>
-  entry?.status === STATUS_BEFORE[status] ? [put(ENTRIES, { ...entry, status })] : [];
+function move(entry, { status, sessionId }, { read }) {
+  // Finishing or discarding the session may have been turned down.
+  if (sessionId && read(SESSIONS, sessionId)?.status !== SESSION_STATUS[status]) return [];
+  return entry?.status === STATUS_BEFORE[status] ? [put(ENTRIES, { ...entry, status })] : [];
+}
 
 const onEntry = (apply, alsoReads) => ({ path: ENTRIES, alone: true, apply, alsoReads });
 
 export const entrySteps = {
   'entry.save': onEntry(save, (step) => ({ path: FARMS, id: step.fields.farmId })),
   'entry.delete': onEntry(erase),
-  'entry.move': onEntry(move),
+  'entry.move': onEntry(move, ({ sessionId }) => sessionId && { path: SESSIONS, id: sessionId }),
 };
