@@ -72,8 +72,10 @@ export function openStoredCopies({ storage, userId, now, report }) {
   const shelf = openShelf(storage, userId, 'copy');
   const turn = new Mutex();
   let onDisk = new Map();
+  let lastSaved = null;
 
   async function drop(names) {
+    lastSaved = null;
     await shelf.remove(names);
     names.forEach((name) => onDisk.delete(name));
   }
@@ -95,8 +97,10 @@ export function openStoredCopies({ storage, userId, now, report }) {
   }
 
   async function save(copies) {
+    if (copies === lastSaved) return;
     const values = toValues(copies, now());
-    if (!(await tryStoring(values))) await tryStoring(withoutHistory(values, now()));
+    if (await tryStoring(values)) lastSaved = copies;
+    else await tryStoring(withoutHistory(values, now()));
   }
 
   return {
