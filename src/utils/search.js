@@ -4,14 +4,15 @@ const folded = (text) =>
     .replace(/[\u0300-\u036f'’]/g, '')
     .toLowerCase();
 
-/** The items whose text holds every typed word, whatever the case and accents. */
-export function matching(items, typed, textOf) {
-  const words = folded(typed).split(/\s+/).filter(Boolean);
-  if (!words.length) return items;
-  return items.filter((item) => {
-    const text = folded(textOf(item));
-    return words.every((word) => text.includes(word));
-  });
+/** Gives `find(typed)`: the items whose text holds every typed word, whatever the case and accents. */
+export function searchIn(items, textOf) {
+  let texts;
+  return (typed) => {
+    const words = folded(typed).split(/\s+/).filter(Boolean);
+    if (!words.length) return items;
+    texts ??= items.map((item) => folded(textOf(item)));
+    return items.filter((_, index) => words.every((word) => texts[index].includes(word)));
+  };
 }
 
 // Not localeCompare, which on Android crosses into Java for every pair.

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { addressSchema, codeSchema } from '../../functions/domain/directory.js';
 import { errorReport } from '../../functions/domain/errorReport.js';
 import { nameField, noteField } from '../../functions/domain/fields.js';
-import { matching } from '../../src/utils/search.js';
+import { searchIn } from '../../src/utils/search.js';
 
 const address = (email) => addressSchema.validateSync({ email }).email;
 
@@ -39,8 +39,8 @@ test('names and notes are tidied, and too long a text says how long it is', () =
 
 test('search ignores case, accents and word order, and takes symbols as text', () => {
   const names = ['Café Zoë, Ommen', 'De Hoek (oost), Raalte'];
-  assert.deepEqual(matching(names, ' ommen  ZOE', String), [names[0]]);
-  assert.deepEqual(matching(names, '(', String), [names[1]]);
+  assert.deepEqual(searchIn(names, String)(' ommen  ZOE'), [names[0]]);
+  assert.deepEqual(searchIn(names, String)('('), [names[1]]);
 });
 
 test('an error report holds a code and a place, and nothing that a user typed', () => {

@@ -1,8 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { inputBox, inputState, inputText, space, touch } from '../../constants/theme.js';
-import { matching } from '../../utils/search.js';
+import { searchIn } from '../../utils/search.js';
 import AppText from '../AppText.jsx';
 import Field from './Field.jsx';
 import TextBox from './TextBox.jsx';
@@ -12,12 +12,11 @@ const SEARCH_FROM = 12;
 const MOST_LISTED = 50;
 const NONE = '';
 
-const labelOf = (option) => option.label;
-
 /** The platform's picker. A long list gets a search box, and a search with one match chooses it. */
 function SelectField({ label, options, placeholder, value, onChange, error, disabled }) {
   const [search, setSearch] = useState('');
-  const found = matching(options, search, labelOf);
+  const find = useMemo(() => searchIn(options, (option) => option.label), [options]);
+  const found = find(search);
   const chosen = options.filter((option) => option.value === value);
   const firstFound = found.slice(0, MOST_LISTED);
   const listed = firstFound.includes(chosen[0]) ? firstFound : [...chosen, ...firstFound];
@@ -25,7 +24,7 @@ function SelectField({ label, options, placeholder, value, onChange, error, disa
 
   function onSearch(typed) {
     setSearch(typed);
-    const [first, second] = matching(options, typed, labelOf);
+    const [first, second] = find(typed);
     if (first && !second) onChange(first.value);
   }
 

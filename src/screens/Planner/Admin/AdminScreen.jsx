@@ -9,7 +9,7 @@ import TextBox from '../../../components/form/TextBox.jsx';
 import Screen from '../../../components/frame/Screen.jsx';
 import { optionsFrom, ROLE_LABELS } from '../../../constants/labels.js';
 import { useDirectory } from '../../../hooks/planner/useDirectory.js';
-import { alphabetical, matching } from '../../../utils/search.js';
+import { alphabetical, searchIn } from '../../../utils/search.js';
 import ActiveSwitch from './ActiveSwitch.jsx';
 
 const badgesOf = ({ active }) => [!active && { label: 'deactivated', tone: 'neutral' }];
@@ -78,7 +78,10 @@ export default function AdminScreen({ navigation }) {
   const [{ shown, search }, setView] = useState({ shown: 'users', search: '' });
   const { Row, textOf, addLabel, addScreen, empty } = LISTS[shown];
   const table = directory[shown];
-  const sorted = useMemo(() => alphabetical([...table.values()], textOf), [table, textOf]);
+  const find = useMemo(
+    () => searchIn(alphabetical([...table.values()], textOf), textOf),
+    [table, textOf],
+  );
 
   const header = (
     <>
@@ -102,7 +105,7 @@ export default function AdminScreen({ navigation }) {
   return (
     <Screen title="Admin" holdsList>
       <CardList
-        items={matching(sorted, search, textOf)}
+        items={find(search)}
         load={directory.load}
         renderItem={({ item }) => <Row item={item} />}
         header={header}
