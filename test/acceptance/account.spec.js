@@ -105,7 +105,7 @@ test('a crash shows a way back, and its report holds no name, cow or note', asyn
     session({ cows: [{ cowId: 'NL531748268', note: 'Kicks', findings: 'Femke' }] }),
   );
   const worker = await open('worker');
-  worker.expectedError = /^TypeError/;
+  worker.expectError(/^TypeError/);
   await worker.tab('Work log');
   await worker.tap(/Hoof trimming/);
   await worker.tap('Back to the app');

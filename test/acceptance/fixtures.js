@@ -22,11 +22,13 @@ export const test = base.extend({
     await provide(async (userId, { clock, ...options } = {}) => {
       const app = await openApp(browser, server, options);
       apps.push(app);
+      const expected = [FAILED_REQUEST];
+      app.expectError = (pattern) => expected.push(pattern);
       app.log = [];
       app.page.on('pageerror', (error) => faults.push(error.stack));
       app.page.on('console', (line) => {
         app.log.push(line.text());
-        const isExpected = FAILED_REQUEST.test(line.text()) || app.expectedError?.test(line.text());
+        const isExpected = expected.some((pattern) => pattern.test(line.text()));
         if (line.type() === 'error' && !isExpected) faults.push(line.text());
       });
       app.page.on('request', (request) => {

@@ -1,9 +1,9 @@
 import axe from 'axe-core';
 import { join } from 'node:path';
-import { at, day, feeding } from '../../dev/seed/builders.js';
+import { at, day, feeding, session } from '../../dev/seed/builders.js';
 import { sampleAgency } from '../../dev/seed/sampleAgency.js';
 import { RUN_FOLDER } from '../../dev/tools/emulators.js';
-import { FEEDINGS, USERS } from '../../functions/domain/documents.js';
+import { FEEDINGS, SESSIONS, USERS } from '../../functions/domain/documents.js';
 import { LIMITS } from '../../functions/domain/limits.js';
 import { AGENCY } from '../support/server.js';
 import { expect, saveCow, sees, server, test } from './fixtures.js';
@@ -204,7 +204,12 @@ for (const viewport of [SMALL, LARGE]) {
   });
 
   test(`screens outside the tabs at ${size}`, async ({ open }) => {
-    await server.reset([feeding({ end: null }), feeding({ end: null, farmId: 'rietland' })]);
+    await server.reset([
+      feeding({ end: null }),
+      feeding({ end: null, farmId: 'rietland' }),
+      ...session({ id: 'empty', status: 'open', cows: [] }),
+      ...session({ cows: [{ cowId: '1', findings: 'not a list' }] }),
+    ]);
     const app = await openInspected(open, null, 'states', viewport);
     await app.inspect('sign-in', 'Send code');
     await app.fill({ 'E-mail': 'nobody@example.org' });
@@ -213,6 +218,14 @@ for (const viewport of [SMALL, LARGE]) {
     await app.visit('Send code', 'code', 'Enter your code');
     await app.fill({ Code: await server.lastCodeFor('worker@example.org') });
     await app.visit('Sign in', 'two-timers', /^More than one timer/);
+    await app.tab('Work log');
+    await app.tap(/Hoof trimming.*open/);
+    await server.store.batch(({ remove }) => remove(SESSIONS, 'empty'));
+    await app.inspect('record-gone', 'This record is gone');
+    await app.tap('Back');
+    app.expectError(/^TypeError/);
+    await app.visit(/Hoof trimming/, 'crash', 'Something went wrong');
+    await app.tap('Back to the app');
     await app.visit('Add entry', 'new-entry');
     await server.update(USERS, 'worker', { active: false });
     await app.inspect('deactivated', 'Account deactivated');
