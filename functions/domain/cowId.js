@@ -23,6 +23,3 @@ export function cowIdentity(cowId) {
   const [, country, number] = /^([A-Z]{2})(\d{1,12})$/.exec(cowId) ?? [];
   return COUNTRY_NUMBERS[country] ? COUNTRY_NUMBERS[country] + number.padStart(12, '0') : cowId;
 }
-
-export const isSameCow = (typedA, typedB) =>
-  cowIdentity(cleanCowId(typedA)) === cowIdentity(cleanCowId(typedB));

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { isSameCow, isValidCowId } from '../../functions/domain/cowId.js';
+import { cleanCowId, isValidCowId } from '../../functions/domain/cowId.js';
 import {
   cowSchema,
+  findSameCow,
   repeatedRowIds,
   SOUND_COW,
   toggleBlock,
@@ -27,6 +28,9 @@ test('other IDs are refused, saying what an ID looks like', () => {
     assert.throws(() => stored(typed), /4 to 15 letters and digits/);
   }
 });
+
+const isSameCow = (first, second) =>
+  !!findSameCow([{ id: 'a', cowId: cleanCowId(first) }], { id: 'b', cowId: cleanCowId(second) });
 
 test('spellings of one cow are the same cow', () => {
   assert.ok(isSameCow('NL531748268', 'nl 5317-4826-8'));
