@@ -4,10 +4,12 @@ import { enableScreens } from 'react-native-screens';
 import BrowserDateTimeInput from './BrowserDateTimeInput.jsx';
 import PhoneFrame from './PhoneFrame.jsx';
 import { browserNetwork } from './browserNetwork.js';
+import { restoreHiddenScrolls } from './browserScroll.js';
 
 export function browserParts() {
   // As on a phone, a tab that is not shown leaves the focus order.
   enableScreens();
+  restoreHiddenScrolls();
   const host = window.location.hostname;
   return {
     host,

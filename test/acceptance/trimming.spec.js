@@ -122,6 +122,34 @@ test('a cow added to a session since locked is rescued, and shows as arrived aft
   await stored(SESSIONS).toMatchObject([{ locked: true }, { locked: true }]);
 });
 
+test('a long list keeps its place when a row is opened in mid-scroll and edited', async ({
+  open,
+}) => {
+  const cows = Array.from({ length: 120 }, (_, index) => ({ cowId: `NL${1000 + index}` }));
+  await server.reset(session({ cows }));
+  const worker = await open('worker');
+  await worker.tab('Work log');
+  await worker.tap(/Hoof trimming/);
+  await sees(worker.text('NL1119'));
+  const row = worker.button(/^NL1060/);
+  await expect(async () => {
+    await worker.page.mouse.move(200, 400);
+    await worker.page.mouse.wheel(0, 400);
+    await expect(row).toBeAttached({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+
+  await row.evaluate(async (node) => {
+    node.scrollIntoView();
+    await new Promise(requestAnimationFrame);
+    node.click();
+  });
+  await worker.tick('Sole ulcer');
+  await worker.page.waitForTimeout(500);
+  await worker.tap('Save');
+  await worker.page.waitForTimeout(500);
+  await expect(worker.button(/^NL1060 Sole ulcer/)).toBeInViewport();
+});
+
 test('two tabs of the dev app double nothing', async ({ open }) => {
   const first = await atCowForm(open);
   await first.setOffline(true);
