@@ -9,9 +9,11 @@ import { eventually, openServer } from '../support/server.js';
 import { openFaultyPhone } from './faultyPhone.js';
 import { documentsOf, headOf, judge } from './judge.js';
 import { OFFICE_ACTS } from './officeActs.js';
+import { openOfficeStore } from './officeStore.js';
 import { WORKER_TAPS } from './workerTaps.js';
 
 const server = openServer('demo-simulation');
+const officeStore = openOfficeStore(server.firestore);
 
 const startingDocuments = () => [
   ...[0, 1, 2].map((offset) => entry({ date: day(offset) })),
@@ -24,18 +26,24 @@ const observed = (database, commits, withReceipt) => ({
   ...database,
   async transact(work) {
     const writes = [];
-    const reply = await database.transact(({ read, write }) =>
-      work({
-        read: (path, id) =>
-          read(path, id).then((found) =>
-            found?.receipt && !withReceipt ? { ...found, receipt: {} } : found,
-          ),
-        write(document) {
-          writes.push({ key: `${document.path}/${document.id}`, record: document.record });
-          write(document);
-        },
-      }),
-    );
+    const reply = await database
+      .transact(({ read, write }) =>
+        work({
+          read: (path, id) =>
+            read(path, id).then((found) =>
+              found?.receipt && !withReceipt ? { ...found, receipt: {} } : found,
+            ),
+          write(document) {
+            writes.push({ key: `${document.path}/${document.id}`, record: document.record });
+            write(document);
+          },
+        }),
+      )
+      .catch((error) => {
+        // Stored all the same, as officeStore.js explains. To the phone it is one more lost reply.
+        if (error.code === 'unknown') commits.push(...writes);
+        throw error;
+      });
     commits.push(...writes);
     return reply;
   },
@@ -85,7 +93,7 @@ async function actAsOffice(name, { dice, note }, locked) {
   const before = [...(await documentsOf(server.all))];
   const list = (path) => before.filter(([key]) => key.startsWith(path)).map(([, record]) => record);
   const [handler, input, expected] = OFFICE_ACTS[name]({ pick: picker(list, dice), dice, note });
-  await server.run(handler, input);
+  await server.run(handler, input, { store: officeStore });
   if (name === 'lock') {
     const held = await documentsOf(server.all);
     for (const [key, record] of held) {

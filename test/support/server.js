@@ -31,14 +31,19 @@ export async function eventually(check, deadlineMs = 60_000) {
   }
 }
 
+const ABORTED = 10;
+
+// The SDK repeats a transaction that lost a contest, but does not know the emulator's words for it.
+export const lostContest = ({ code, details }) =>
+  code === ABORTED || details === 'Transaction is invalid or closed.';
+
 /** A test's view of what the emulator really holds for one project. */
 export function openServer(projectId = PROJECT_ID) {
   const admin = openAdmin(projectId);
   const all = (path) => admin.store.list({ path });
-  // The SDK repeats a transaction that lost a contest, but does not know the emulator's words for it.
   const transact = (work) =>
     admin.store.transact(work).catch((error) => {
-      if (error.details !== 'Transaction is invalid or closed.') throw error;
+      if (!lostContest(error)) throw error;
       return transact(work);
     });
   return {

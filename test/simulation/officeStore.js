@@ -1,0 +1,24 @@
+import { createStore } from '../../functions/services/store.js';
+import { lostContest } from '../support/server.js';
+
+const UNKNOWN = 2;
+
+/**
+ * The server's store, for a judge that must know whether a write landed. The emulator answers
+ * "unknown" to a write that it has stored, if it then fails to tell a listener whose stream is
+ * closing. The SDK would run such a transaction again, so contests are repeated here instead.
+ */
+export function openOfficeStore(firestore) {
+  const store = createStore({
+    collection: (path) => firestore.collection(path),
+    batch: () => firestore.batch(),
+    runTransaction: (work) => firestore.runTransaction(work, { maxAttempts: 1 }),
+  });
+  const unlessStored = (error) => (error.code === UNKNOWN ? null : Promise.reject(error));
+
+  const transact = (work) =>
+    store
+      .transact(work)
+      .catch((error) => (lostContest(error) ? transact(work) : unlessStored(error)));
+  return { ...store, transact, batch: (fill) => store.batch(fill).catch(unlessStored) };
+}
