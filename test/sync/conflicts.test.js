@@ -167,12 +167,26 @@ test('a session emptied and discarded offline puts its entry back to planned', a
 });
 
 test('finishing a session marks its entry done, though another phone had put it back', async () => {
+  for (const lastSeen of [PLANNED, STARTED]) {
+    const [head, row] = openSession([{ cowId: '1' }]);
+    await server.reset([lastSeen, head, row]);
+    const waiting = await phoneInBarn();
+    await waiting.perform(finishSession(head[1]));
+    await server.putAll([PLANNED]);
+    await backOnline(waiting);
+    assert.equal(await entryStatus(), 'done');
+  }
+});
+
+test('finishing a session that another phone discarded leaves its entry planned', async () => {
   const [head, row] = openSession([{ cowId: '1' }]);
-  await server.reset([PLANNED, head, row]);
+  await server.reset([STARTED, head, row]);
   const waiting = await phoneInBarn();
   await waiting.perform(finishSession(head[1]));
-  await backOnline(waiting);
-  assert.equal(await entryStatus(), 'done');
+  await server.reset([PLANNED]);
+
+  assert.deepEqual((await backOnline(waiting)).rejections, ['record-gone']);
+  assert.equal(await entryStatus(), 'planned');
 });
 
 test('cows refused by a locked session become one new session, as last edited', async () => {

@@ -1,5 +1,5 @@
 import { dateOf } from '../../../functions/domain/calendar.js';
-import { cowsOf, ENTRIES, nextStamp, SESSIONS } from '../../../functions/domain/documents.js';
+import { cowsOf, nextStamp, SESSIONS } from '../../../functions/domain/documents.js';
 import { Refusal } from '../../../functions/domain/refusal.js';
 import { findSameCow } from '../../../functions/domain/trimming.js';
 import { recordOf, recordsOf, tableOf } from '../tables.js';
@@ -37,25 +37,17 @@ export const startSession =
     return [sessionStep('session.start', session, now), ...moveEntry(entry.id, 'in_progress')];
   };
 
-export const finishSession =
-  (session) =>
-  ({ tables, now }) => {
-    const entryId = session.scheduleEntryId;
-    // Another phone can have started a session of its own on this entry, and discarded it.
-    const wasPutBack = recordOf(tables, ENTRIES, entryId)?.status === 'planned';
-    return [
-      sessionStep('session.finish', session, now),
-      ...(wasPutBack ? moveEntry(entryId, 'in_progress') : []),
-      ...moveEntry(entryId, 'done', session.id),
-    ];
-  };
-
-export const discardSession =
+const closeSession =
+  (type, entryStatuses) =>
   (session) =>
   ({ now }) => [
-    sessionStep('session.discard', session, now),
-    ...moveEntry(session.scheduleEntryId, 'planned', session.id),
+    sessionStep(type, session, now),
+    ...entryStatuses.flatMap((status) => moveEntry(session.scheduleEntryId, status, session.id)),
   ];
+
+// Another phone can have put the entry back to planned, by discarding a session of its own.
+export const finishSession = closeSession('session.finish', ['in_progress', 'done']);
+export const discardSession = closeSession('session.discard', ['planned']);
 
 const changeCow =
   (type) =>

@@ -3,7 +3,7 @@ import { editObstacle, newEntry, workerMayDelete } from '../../../functions/doma
 import { put, remove } from '../tables.js';
 
 const STATUS_BEFORE = { in_progress: 'planned', done: 'in_progress', planned: 'in_progress' };
-const SESSION_STATUS = { done: 'finished', planned: undefined };
+const SESSION_STATUS = { in_progress: 'finished', done: 'finished', planned: undefined };
 
 function conflictWith(entry, step) {
   if (entry.status === 'cancelled') return 'cancelled';
