@@ -1,7 +1,8 @@
 import { createStore } from '../../functions/services/store.js';
-import { lostContest } from '../support/server.js';
+import { repeatingContests } from '../support/server.js';
 
 const UNKNOWN = 2;
+const ABORTED = 10;
 
 /**
  * The server's store, for a judge that must know whether a write landed. The emulator answers
@@ -15,10 +16,10 @@ export function openOfficeStore(firestore) {
     runTransaction: (work) => firestore.runTransaction(work, { maxAttempts: 1 }),
   });
   const unlessStored = (error) => (error.code === UNKNOWN ? null : Promise.reject(error));
-
-  const transact = (work) =>
-    store
-      .transact(work)
-      .catch((error) => (lostContest(error) ? transact(work) : unlessStored(error)));
-  return { ...store, transact, batch: (fill) => store.batch(fill).catch(unlessStored) };
+  const transact = repeatingContests(store.transact, ABORTED);
+  return {
+    ...store,
+    transact: (work) => transact(work).catch(unlessStored),
+    batch: (fill) => store.batch(fill).catch(unlessStored),
+  };
 }

@@ -31,21 +31,21 @@ export async function eventually(check, deadlineMs = 60_000) {
   }
 }
 
-const ABORTED = 10;
-
-// The SDK repeats a transaction that lost a contest, but does not know the emulator's words for it.
-export const lostContest = ({ code, details }) =>
-  code === ABORTED || details === 'Transaction is invalid or closed.';
+/** The SDK repeats a transaction that lost a contest, but does not know the emulator's words for it. */
+export const repeatingContests = (transact, alsoCode) =>
+  function again(work) {
+    return transact(work).catch((error) => {
+      const lost = error.details === 'Transaction is invalid or closed.';
+      if (lost || (alsoCode && error.code === alsoCode)) return again(work);
+      throw error;
+    });
+  };
 
 /** A test's view of what the emulator really holds for one project. */
 export function openServer(projectId = PROJECT_ID) {
   const admin = openAdmin(projectId);
   const all = (path) => admin.store.list({ path });
-  const transact = (work) =>
-    admin.store.transact(work).catch((error) => {
-      if (!lostContest(error)) throw error;
-      return transact(work);
-    });
+  const transact = repeatingContests(admin.store.transact);
   return {
     ...admin,
     projectId,
