@@ -11,7 +11,7 @@ export default function OnLeaveNotice({ date }) {
   if (load.status === 'failed') {
     return (
       <Button
-        title="Could not load who is on leave. Try again"
+        title={'Could not load who is on leave.\nTry again'}
         kind="danger"
         size="small"
         onPress={load.retry}
