@@ -90,7 +90,8 @@ export const commitRun = (run, { database, outbox, workerId, deviceId, isAbandon
       commit: {
         before,
         commitCount,
-        documents: [...writtenEarlier, ...documentsRead.value, ...writes],
+        writtenEarlier,
+        documents: [...documentsRead.value, ...writes],
       },
     };
   });

@@ -22,8 +22,11 @@ export function withSnapshot(copies, { recordsByPath, commitCount, from }, now) 
   return { ...copies, tables, commitCount, loadedFrom: from, lastSyncAt: now };
 }
 
-/** `before` is what the transaction read, and `documents` all that it knows to be there after it. */
-export function withCommit(copies, { before, documents, commitCount }, now) {
+/**
+ * `before` is what the transaction read, and `documents` what it knows to be there after it.
+ * `writtenEarlier` are rows as an earlier attempt wrote them, so any that the phone holds is newer.
+ */
+export function withCommit(copies, { before, documents, writtenEarlier, commitCount }, now) {
   const cowStamps = { ...copies.cowStamps };
   const isNews = new Map();
   for (const { id, record } of documents.filter(({ path }) => path === SESSIONS)) {
@@ -36,7 +39,10 @@ export function withCommit(copies, { before, documents, commitCount }, now) {
       cowStamps[path] = Math.max(held, record?.updatedAt ?? 0);
   }
 
-  const news = documents.filter(({ path }) => isNews.get(path) ?? commitCount > copies.commitCount);
+  const missing = writtenEarlier.filter(({ path, id }) => !recordOf(copies.tables, path, id));
+  const news = [...missing, ...documents].filter(
+    ({ path }) => isNews.get(path) ?? commitCount > copies.commitCount,
+  );
   return {
     ...copies,
     tables: withDocuments(copies.tables, news),

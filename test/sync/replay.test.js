@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { cow, feeding, session } from '../../dev/seed/builders.js';
 import { cowsOf, FEEDINGS, SESSIONS, USERS } from '../../functions/domain/documents.js';
 import { settleFeeding } from '../../src/sync/commands/feedingCommands.js';
-import { addCow, deleteCow } from '../../src/sync/commands/trimmingCommands.js';
+import { addCow, deleteCow, editCow } from '../../src/sync/commands/trimmingCommands.js';
 import { failure, NEVER, NO_SIGNAL, QUICK_RETRIES } from '../support/phone.js';
 import { eventually } from '../support/server.js';
 import {
@@ -170,6 +170,26 @@ test('a snapshot from before a commit does not undo it on screen', async () => {
   await phone.synced();
   held[0]();
   assert.equal(phone.shows(SESSIONS)[0].cowCount, 1);
+});
+
+test("a cow that is sent again does not hide another phone's edit of it", async () => {
+  const waiting = await waitingCows(1);
+  const action = [...waiting.storage.values].find(([key]) => key.includes('/action/'));
+  const phone = await backOnline(waiting);
+  const other = await backOnline(await phoneInBarn());
+  await eventually(() => assert.equal(other.shows(COWS).length, 1));
+  await other.perform(editCow(open, { ...other.shows(COWS)[0], note: 'Edited' }));
+  await eventually(() => assert.equal(phone.shows(COWS)[0].note, 'Edited'));
+
+  // As if the phone had been killed before it could clear the action.
+  await phone.close();
+  phone.storage.values.set(...action);
+  const restarted = await phone.restart(OFFLINE);
+  await restarted.addCows(open, 1, 2);
+  assert.deepEqual(
+    (await backOnline(restarted)).shows(COWS).map(({ note }) => note),
+    ['Edited', null],
+  );
 });
 
 test('a phone does not fetch the cows that it sent itself', async () => {
