@@ -41,7 +41,7 @@ const observed = (database, commits, withReceipt) => ({
       )
       .catch((error) => {
         // Stored all the same, as officeStore.js explains. To the phone it is one more lost reply.
-        if (error.code === 'unknown') commits.push(...writes);
+        if (['unknown', 'cancelled'].includes(error.code)) commits.push(...writes);
         throw error;
       });
     commits.push(...writes);

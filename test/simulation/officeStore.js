@@ -1,13 +1,14 @@
 import { createStore } from '../../functions/services/store.js';
 import { repeatingContests } from '../support/server.js';
 
+const CANCELLED = 1;
 const UNKNOWN = 2;
 const ABORTED = 10;
 
 /**
  * The server's store, for a judge that must know whether a write landed. The emulator answers
- * "unknown" to a write that it has stored, if it then fails to tell a listener whose stream is
- * closing. The SDK would run such a transaction again, so contests are repeated here instead.
+ * "unknown" or "cancelled" to a write that it has stored, if it then fails to tell a listener whose
+ * stream is closing. The SDK would run such a transaction again, so contests are repeated here.
  */
 export function openOfficeStore(firestore) {
   const store = createStore({
@@ -15,7 +16,8 @@ export function openOfficeStore(firestore) {
     batch: () => firestore.batch(),
     runTransaction: (work) => firestore.runTransaction(work, { maxAttempts: 1 }),
   });
-  const unlessStored = (error) => (error.code === UNKNOWN ? null : Promise.reject(error));
+  const unlessStored = (error) =>
+    [CANCELLED, UNKNOWN].includes(error.code) ? null : Promise.reject(error);
   const transact = repeatingContests(store.transact, ABORTED);
   return {
     ...store,

@@ -26,7 +26,7 @@ const faults = FAULTS.reduce((sum, name) => sum + counts[name], 0);
 assert.ok(counts.tap >= 10_000 && faults >= 1000, 'The run was too short.');
 console.log(
   `Reconnections for the emulator's own faults: ${repairs.garbled} after a garbled stream, ` +
-    `${repairs.missed} after a missed write.`,
+    `${repairs.missed} after a missed write, ${repairs.unanswered} after an unanswered query.`,
 );
 console.log(FAULTS.map((name) => `${name}: ${counts[name]}`).join(', '));
 console.log(

@@ -11,7 +11,7 @@ import pTimeout from 'p-timeout';
 const PATIENCE_MS = 10_000;
 const SECOND_LOOK_MS = 2000;
 
-export const repairs = { garbled: 0, missed: 0 };
+export const repairs = { garbled: 0, missed: 0, unanswered: 0 };
 
 function reconnect(firestore, fault) {
   repairs[fault]++;
@@ -21,11 +21,15 @@ function reconnect(firestore, fault) {
 const orNull = (reading) =>
   pTimeout(reading, { milliseconds: PATIENCE_MS, message: false }).catch(() => null);
 
-function probe(firestore) {
-  const timer = setTimeout(reconnect, PATIENCE_MS, firestore, 'garbled').unref();
+function reconnectUnlessAnswered(firestore, fault, reading) {
+  const timer = setTimeout(reconnect, PATIENCE_MS, firestore, fault).unref();
   const answered = () => clearTimeout(timer);
-  getDocFromServer(doc(firestore, 'probe/probe')).then(answered, answered);
+  reading.then(answered, answered);
+  return reading;
 }
+
+const probe = (firestore) =>
+  reconnectUnlessAnswered(firestore, 'garbled', getDocFromServer(doc(firestore, 'probe/probe')));
 
 export function repairGarbledStreams(clients) {
   setInterval(() => clients.forEach(probe), PATIENCE_MS).unref();
@@ -62,5 +66,6 @@ export function repairingMissedWrites(database, firestore, store) {
       stop();
     };
   }
-  return { ...database, watch };
+  const fetch = (query) => reconnectUnlessAnswered(firestore, 'unanswered', database.fetch(query));
+  return { ...database, watch, fetch };
 }
