@@ -10,7 +10,7 @@ const EPISODES = 180;
 const options = { seed, numRuns: EPISODES, endOnFailure: true };
 const playing = (given) => fc.asyncProperty(episodes, (events) => runEpisode(events, given));
 
-console.log(`Seed ${seed}: ${EPISODES} episodes, which take about twelve minutes.`);
+console.log(`Seed ${seed}: ${EPISODES} episodes, which take about ten minutes.`);
 const blind = await fc.check(playing({ withReceipt: false }), options);
 assert.ok(
   blind.errorInstance instanceof assert.AssertionError,
