@@ -43,7 +43,10 @@ export function createDatabase(firestore) {
     fetch: async (description) =>
       (await getDocsFromServer(build(description))).docs.map(fromSnapshot),
 
-    /** Calls back with a list of records for each query, all as of the same moment on the server. */
+    /**
+     * Calls back with a list of records for each query. When the SDK reopens its stream, as it does
+     * for each new token, the lists catch up in order: none is ever older than one after it.
+     */
     watch(descriptions, onResults, onError) {
       const results = descriptions.map(() => null);
       let hasNews = false;

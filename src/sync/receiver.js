@@ -27,7 +27,8 @@ export function createReceiver(phone) {
     const queries = [{ path: FARMS }, ...workerDocuments({ workerId, from })];
     const receipt = { path: devicesOf(workerId), where: [['id', '==', deviceId]] };
 
-    function onResults([[device], ...results]) {
+    function onResults(results) {
+      const [device] = results.at(-1);
       const recordsByPath = new Map();
       queries.forEach(({ path }, index) => {
         recordsByPath.set(path, (recordsByPath.get(path) ?? []).concat(results[index]));
@@ -36,7 +37,8 @@ export function createReceiver(phone) {
       onHealth(true);
       changeCopies((copies) => withSnapshot(copies, snapshot, now()));
     }
-    stopListening = database.watch([receipt, ...queries], onResults, retryLater);
+    // The receipt goes last, so that no list is older than its count says.
+    stopListening = database.watch([...queries, receipt], onResults, retryLater);
   }
 
   function stop() {

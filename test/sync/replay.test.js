@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { cow, feeding, session } from '../../dev/seed/builders.js';
 import { cowsOf, FEEDINGS, SESSIONS, USERS } from '../../functions/domain/documents.js';
-import { settleFeeding } from '../../src/sync/commands/feedingCommands.js';
+import { pauseFeeding, settleFeeding } from '../../src/sync/commands/feedingCommands.js';
 import { addCow, deleteCow, editCow } from '../../src/sync/commands/trimmingCommands.js';
 import { failure, NEVER, NO_SIGNAL, QUICK_RETRIES } from '../support/phone.js';
 import { eventually } from '../support/server.js';
@@ -170,6 +170,28 @@ test('a snapshot from before a commit does not undo it on screen', async () => {
   await phone.synced();
   held[0]();
   assert.equal(phone.shows(SESSIONS)[0].cowCount, 1);
+});
+
+test('a reopened stream that catches up query by query does not undo a pause', async () => {
+  await server.reset([feeding({ id: 'fed', end: null })]);
+  const heard = [];
+  let deliver;
+  function watch(queries, onResults) {
+    deliver = onResults;
+    return database.watch(queries, (results) => heard.push(results) === 1 && onResults(results));
+  }
+  const phone = await backOnline(await phoneInBarn(), { ...database, watch });
+  await eventually(() => assert.ok(heard.length));
+  await phone.perform(pauseFeeding('fed'));
+  await phone.synced();
+  const isPaused = ({ status }) => status === 'paused';
+  await eventually(() => assert.ok(heard.at(-1).flat().some(isPaused)));
+
+  const [before, after] = [heard[0], heard.at(-1)];
+  for (let caughtUp = 1; caughtUp <= after.length; caughtUp++) {
+    deliver([...after.slice(0, caughtUp), ...before.slice(caughtUp)]);
+    assert.equal(phone.shows(FEEDINGS)[0].status, 'paused');
+  }
 });
 
 test("a cow that is sent again does not hide another phone's edit of it", async () => {
