@@ -6,6 +6,7 @@ import { Refusal } from '../../functions/domain/refusal.js';
 import { STEP_TYPES } from '../../src/sync/steps/applySteps.js';
 import { disconnectAll, workerDatabase } from '../support/clients.js';
 import { eventually, openServer } from '../support/server.js';
+import { openCommitLog } from './commitLog.js';
 import { openFaultyPhone } from './faultyPhone.js';
 import { documentsOf, headOf, judge } from './judge.js';
 import { OFFICE_ACTS } from './officeActs.js';
@@ -20,34 +21,6 @@ const startingDocuments = () => [
   feeding(),
   ...session({ cows: [{ cowId: '1' }, { cowId: '2' }] }),
 ];
-
-/** Notes each write that really commits, below all faults. Without the receipt, a phone reads it as empty. */
-const observed = (database, commits, withReceipt) => ({
-  ...database,
-  async transact(work) {
-    const writes = [];
-    const reply = await database
-      .transact(({ read, write }) =>
-        work({
-          read: (path, id) =>
-            read(path, id).then((found) =>
-              found?.receipt && !withReceipt ? { ...found, receipt: {} } : found,
-            ),
-          write(document) {
-            writes.push({ key: `${document.path}/${document.id}`, record: document.record });
-            write(document);
-          },
-        }),
-      )
-      .catch((error) => {
-        // Stored all the same, as officeStore.js explains. To the phone it is one more lost reply.
-        if (['unknown', 'cancelled'].includes(error.code)) commits.push(...writes);
-        throw error;
-      });
-    commits.push(...writes);
-    return reply;
-  },
-});
 
 const picker =
   (list, dice) =>
@@ -126,10 +99,11 @@ export async function runEpisode(events, { counts = {}, withReceipt = true } = {
   const documents = startingDocuments();
   await server.reset(documents);
   const ledger = documents.map(([path, { id }]) => ({ key: `${path}/${id}`, docIds: [] }));
-  const facts = { ledger, commits: [], unsavedNotes: [], locked: new Map() };
+  const facts = { ledger, unsavedNotes: [], locked: new Map() };
   const count = (name) => (counts[name] = (counts[name] ?? 0) + 1);
 
-  const connect = (userId) => observed(workerDatabase(server, userId), facts.commits, withReceipt);
+  const log = openCommitLog({ withReceipt });
+  const connect = (userId) => log.observe(workerDatabase(server, userId));
   const open = (name) =>
     openFaultyPhone(name, {
       signedIn: connect('worker'),
@@ -158,7 +132,7 @@ export async function runEpisode(events, { counts = {}, withReceipt = true } = {
       }
       if (waitMs) await sleep(waitMs);
     }
-    judge({ ...facts, ...(await settle(phones)) }).forEach(count);
+    judge({ ...facts, ...(await settle(phones)), commits: await log.commits() }).forEach(count);
   } finally {
     phones.forEach((phone) => phone.switchOff());
     await disconnectAll();
