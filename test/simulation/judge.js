@@ -39,6 +39,12 @@ function isFairRejection(act, { ledger, commits, held }) {
     (other) => other.by !== act.by && other.docIds.includes(act.docIds[0]),
   );
   const byOtherPhone = others.some(({ by }) => by !== 'office');
+  // The phone showed its entry as planned again, but the session could not be discarded.
+  const keptItsSession = ledger.some(
+    ({ name, rejection, docIds }) =>
+      name === 'discardSession' && rejection && docIds.includes(act.docIds[0]),
+  );
+  const everWritten = [...held.keys(), ...commits.map(({ key }) => key)];
   return {
     locked: head?.locked,
     'office-changed': others.some(({ by }) => by === 'office'),
@@ -48,9 +54,9 @@ function isFairRejection(act, { ledger, commits, held }) {
     'record-gone': !head,
     'cow-gone': !held.has(act.key),
     newer: byOtherPhone,
-    started: byOtherPhone,
+    started: byOtherPhone || keptItsSession,
     'needs-cow': byOtherPhone || head?.status === 'finished',
-    'has-cows': commits.some(({ key }) => key.startsWith(`${act.key}/`)),
+    'has-cows': everWritten.some((key) => key.startsWith(`${act.key}/`)),
   }[act.rejection];
 }
 
