@@ -7,13 +7,17 @@ import { main, ROOT, run } from '../dev/tools/processes.js';
 // The agency's time zone in the tests: it has both clock changes.
 process.env.TZ = 'Europe/Amsterdam';
 
+const node = (...args) => run('node', ['--import=./test/support/phoneTransport.js', ...args]);
+
 function nodeTests(...folders) {
   const files = folders.flatMap((folder) =>
     readdirSync(join(ROOT, 'test', folder))
       .filter((name) => name.endsWith('.test.js'))
       .map((name) => join('test', folder, name)),
   );
-  return run('node', ['--test', '--test-reporter=spec', '--test-concurrency=1', ...files]);
+  // A closed WebChannel leaves a timer of 45 s behind.
+  const options = ['--test-reporter=spec', '--test-concurrency=1', '--test-force-exit'];
+  return node('--test', ...options, ...files);
 }
 
 const bundle = (folder, ...args) =>
@@ -47,7 +51,7 @@ const SUITES = {
   },
   async soak() {
     await startEmulators('firestore');
-    await run('node', ['test/simulation/soak.js']);
+    await node('test/simulation/soak.js');
   },
   async bench() {
     chromiumPath();
@@ -62,11 +66,11 @@ const SUITES = {
     ]) {
       // An emulator goes on serving a closed page's listeners, and reruns their queries in each write.
       const emulators = await startEmulators();
-      await run('node', ['test/bench/measure.js', ...part.split(' ')]);
+      await node('test/bench/measure.js', ...part.split(' '));
       await emulators.stop();
     }
-    await run('node', ['test/bench/measure.js', 'starts']);
-    await run('node', ['test/bench/report.js']);
+    await node('test/bench/measure.js', 'starts');
+    await node('test/bench/report.js');
   },
 };
 

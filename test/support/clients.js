@@ -1,29 +1,25 @@
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { LOOPBACK, PORTS } from '../../dev/project.js';
 import { createDatabase } from '../../src/services/database.js';
-import { repairGarbledStreams, repairingMissedWrites } from './streamRepair.js';
+import { repairingMissedWrites } from './missedWrites.js';
 
-const connected = [];
-repairGarbledStreams(connected);
+// The SDK would log each refusal that a test brings about.
+setLogLevel('silent');
 
 /** The app's own SDK on the emulator, under the real rules. Without `userId` it is signed out. */
 export function connectAs(projectId, userId, role, port = PORTS.firestore) {
   const firestore = getFirestore(initializeApp({ projectId }, randomUUID()));
   const options = userId ? { mockUserToken: { sub: userId, ...(role && { role }) } } : {};
   connectFirestoreEmulator(firestore, LOOPBACK, port, options);
-  connected.push(firestore);
   return firestore;
 }
 
 /** The app's database as a worker has it. */
 export function workerDatabase(server, userId) {
   const firestore = connectAs(server.projectId, userId, 'worker');
-  return repairingMissedWrites(createDatabase(firestore), firestore, server.store);
+  return repairingMissedWrites(createDatabase(firestore), server.store);
 }
 
-export function disconnectAll() {
-  connected.length = 0;
-  return Promise.all(getApps().map(deleteApp));
-}
+export const disconnectAll = () => Promise.all(getApps().map(deleteApp));
