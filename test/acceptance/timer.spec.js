@@ -50,6 +50,29 @@ test('the timer survives a kill when running, paused and on the summary, offline
   await sees(worker.button('View record'));
 });
 
+test('the timer never falls back when a tap renews the sign-in', async ({ open }) => {
+  const worker = await atTimer(open, day(), '06:00');
+  await sees(worker.button('Start'));
+  const shown = await worker.page.evaluateHandle(() => {
+    const labels = [];
+    const buttons = '[aria-label=Start], [aria-label=Pause], [aria-label=Resume]';
+    new MutationObserver(() => {
+      const label = document.querySelector(buttons).ariaLabel;
+      if (label !== (labels.at(-1) ?? 'Start')) labels.push(label);
+    }).observe(document.body, { subtree: true, childList: true });
+    return labels;
+  });
+  // A token lasts an hour.
+  await worker.tapAt(day(), {
+    '06:00': 'Start',
+    '08:00': 'Pause',
+    '10:00': 'Resume',
+    '12:00': 'Stop',
+  });
+  await sees(worker.figure('Minutes', 240));
+  expect(await shown.jsonValue()).toEqual(['Pause', 'Resume', 'Pause']);
+});
+
 test('a double tap on Start gives one running record, and going back undoes Stop', async ({
   open,
 }) => {
