@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
-import { missedWrites } from '../support/missedWrites.js';
+import { repairs } from '../support/listenerRepair.js';
 import { SEED as seed } from '../support/seed.js';
 import { runEpisode } from './episode.js';
 import { episodes } from './events.js';
@@ -31,7 +31,10 @@ if (failed) throw new Error(`Episode ${numRuns} failed.`, { cause: errorInstance
 
 const faults = FAULTS.reduce((sum, name) => sum + counts[name], 0);
 assert.ok(counts.tap >= 10_000 && faults >= 1000, 'The run was too short.');
-console.log(`Reconnections after the emulator missed a write: ${missedWrites.count}.`);
+console.log(
+  `Reconnections for the emulator's own faults: ${repairs.behind} after a missed write, ` +
+    `${repairs.unanswered} after an unanswered query.`,
+);
 console.log(FAULTS.map((name) => `${name}: ${counts[name]}`).join(', '));
 console.log(
   `${counts.tap} saved actions, ${counts.office} by the office, ${faults} faults: ` +

@@ -3,7 +3,7 @@ import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/fi
 import { randomUUID } from 'node:crypto';
 import { LOOPBACK, PORTS } from '../../dev/project.js';
 import { createDatabase } from '../../src/services/database.js';
-import { repairingMissedWrites } from './missedWrites.js';
+import { repairingListeners } from './listenerRepair.js';
 
 // The SDK would log each refusal that a test brings about.
 setLogLevel('silent');
@@ -19,7 +19,7 @@ export function connectAs(projectId, userId, role, port = PORTS.firestore) {
 /** The app's database as a worker has it. */
 export function workerDatabase(server, userId) {
   const firestore = connectAs(server.projectId, userId, 'worker');
-  return repairingMissedWrites(createDatabase(firestore), server.store);
+  return repairingListeners(createDatabase(firestore), server.store);
 }
 
 export const disconnectAll = () => Promise.all(getApps().map(deleteApp));
