@@ -17,7 +17,7 @@ function playing(given) {
   });
 }
 
-console.log(`Seed ${seed}: ${EPISODES} episodes, which take about ten minutes.`);
+console.log(`Seed ${seed}: ${EPISODES} episodes, which take 10 to 15 minutes.`);
 const blind = await fc.check(playing({ withReceipt: false }), options);
 assert.ok(
   blind.errorInstance instanceof assert.AssertionError,
@@ -32,8 +32,8 @@ if (failed) throw new Error(`Episode ${numRuns} failed.`, { cause: errorInstance
 const faults = FAULTS.reduce((sum, name) => sum + counts[name], 0);
 assert.ok(counts.tap >= 10_000 && faults >= 1000, 'The run was too short.');
 console.log(
-  `Reconnections for the emulator's own faults: ${repairs.behind} after a missed write, ` +
-    `${repairs.unanswered} after an unanswered query.`,
+  `Repairs of the emulator's own faults: ${repairs.behind} listeners behind, ` +
+    `${repairs.unanswered} queries unanswered, ${repairs.wrong} answered wrongly.`,
 );
 console.log(FAULTS.map((name) => `${name}: ${counts[name]}`).join(', '));
 console.log(

@@ -2,31 +2,40 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 
 // The emulator can miss a write that lands while a listener is being added. The SDK is then behind,
-// or never answers: another listener gave it a document that this one lacks, and it waits for the
-// two to agree. A client is reconnected only when the SDK itself is stuck or behind, so a phone that
-// ignores its listeners still fails its test.
+// or waits for good for its cache and the listener to agree. A query is one such listener. Only what
+// the SDK itself gets wrong is repaired, so a phone that ignores its answers still fails its test.
 
 const PATIENCE_MS = 10_000;
 const SECOND_LOOK_MS = 2000;
 
-export const repairs = { behind: 0, unanswered: 0 };
+export const repairs = { behind: 0, unanswered: 0, wrong: 0 };
 
-/** `database`, with its listeners held against what the server's `store` really has. */
+/** `database`, with its answers held against what the server's `store` really has. */
 export function repairingListeners(database, store) {
   async function reconnect(fault) {
     repairs[fault]++;
     await Promise.allSettled([false, true].map(async (online) => database.setOnline(online)));
   }
 
-  async function fetch(query) {
+  async function ask(query) {
     const reading = database.fetch(query);
     const timer = setTimeout(reconnect, PATIENCE_MS, 'unanswered').unref();
     return reading.finally(() => clearTimeout(timer));
   }
 
+  async function fetch(query) {
+    const held = await store.list(query);
+    const answer = await ask(query);
+    if (isDeepStrictEqual(answer, held)) return answer;
+    const hasChanged = !isDeepStrictEqual(await store.list(query), held);
+    if (hasChanged) return answer;
+    repairs.wrong++;
+    return ask(query);
+  }
+
   // The SDK answers a query that it is listening to from what that listener has heard.
   async function isBehind(queries) {
-    const heard = await Promise.all(queries.map(fetch)).catch(() => null);
+    const heard = await Promise.all(queries.map(ask)).catch(() => null);
     return heard !== null && !isDeepStrictEqual(heard, await Promise.all(queries.map(store.list)));
   }
 
