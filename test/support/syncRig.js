@@ -3,8 +3,27 @@ import { disconnectAll, workerDatabase } from './clients.js';
 import { closePhones, NO_SIGNAL, openPhone } from './phone.js';
 import { openServer } from './server.js';
 
+/** The emulator can miss a write that lands while it adds a listener, so commits wait until it has. */
+function listeningFirst(database) {
+  let added;
+  function watch(queries, onResults, onError) {
+    let release;
+    added = new Promise((resolve) => (release = resolve));
+    const releasing = (act) => (value) => {
+      release();
+      act(value);
+    };
+    return releasing(database.watch(queries, releasing(onResults), releasing(onError)));
+  }
+  async function transact(work) {
+    await added;
+    return database.transact(work);
+  }
+  return { ...database, watch, transact };
+}
+
 export const server = openServer('demo-sync');
-export const databaseOf = (userId) => workerDatabase(server, userId);
+export const databaseOf = (userId) => listeningFirst(workerDatabase(server, userId));
 export const database = databaseOf('worker');
 
 export const OFFLINE = { database: NO_SIGNAL, online: false };
