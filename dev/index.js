@@ -10,12 +10,13 @@ import { PORTS, PROJECT_ID, REGION } from './project.js';
 import { browserParts } from './standIns/browserParts.js';
 import { expoGoParts } from './standIns/expoGoParts.js';
 
-const { host, persistence, Frame, ...parts } =
+const { host, persistence, firestoreSettings, Frame, ...parts } =
   Platform.OS === 'web' ? browserParts() : expoGoParts();
 
 const firebase = openFirebase(
   { apiKey: 'dev', projectId: PROJECT_ID, region: REGION },
   persistence,
+  firestoreSettings,
 );
 connectAuthEmulator(firebase.auth, `http://${host}:${PORTS.auth}`, { disableWarnings: true });
 connectFirestoreEmulator(firebase.firestore, host, PORTS.firestore);

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 import { enableScreens } from 'react-native-screens';
+import { FIRESTORE_SETTINGS } from '../project.js';
 import BrowserDateTimeInput from './BrowserDateTimeInput.jsx';
 import PhoneFrame from './PhoneFrame.jsx';
 import { browserNetwork } from './browserNetwork.js';
@@ -14,6 +15,7 @@ export function browserParts() {
   return {
     host,
     persistence: browserLocalPersistence,
+    firestoreSettings: FIRESTORE_SETTINGS,
     secureStorage: AsyncStorage,
     network: browserNetwork(host),
     DateTimeInput: BrowserDateTimeInput,

@@ -1,15 +1,15 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
-import { getFirestore, setLogLevel } from 'firebase/firestore';
+import { initializeFirestore, setLogLevel } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
-export function openFirebase({ apiKey, projectId, region }, persistence) {
+export function openFirebase({ apiKey, projectId, region }, persistence, firestoreSettings = {}) {
   // The SDK logs whole errors. The app's own reporter passes on only their codes.
   setLogLevel('silent');
   const app = initializeApp({ apiKey, projectId }, { automaticDataCollectionEnabled: false });
   return {
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    firestore: initializeFirestore(app, firestoreSettings),
     functions: getFunctions(app, region),
   };
 }

@@ -1,5 +1,5 @@
 import { getAuth } from 'firebase-admin/auth';
-import { entry, session } from '../../dev/seed/builders.js';
+import { entry, farm, session } from '../../dev/seed/builders.js';
 import { SESSIONS } from '../../functions/domain/documents.js';
 import { expect, expectPending, saveCow, sees, server, stored, test } from './fixtures.js';
 
@@ -43,6 +43,24 @@ test('sign-in says what is wrong, and takes an address and code as people paste 
   await app.tap('Sign in');
   await app.tab('Profile');
   await sees(app.text('Femke Veldkamp'));
+});
+
+test("the dev app loads 300 farms when the emulator's stream is slow to begin", async ({
+  open,
+}) => {
+  await server.reset([entry(), ...Array.from({ length: 300 }, (_, id) => farm({ id: `f${id}` }))]);
+  const worker = await open();
+  await worker.page.evaluate(() => {
+    const { fetch } = window;
+    window.fetch = async (request, options) => {
+      const response = await fetch(request, options);
+      const isStream = response.url.includes('TYPE=xmlhttp');
+      if (isStream) await new Promise((resolve) => setTimeout(resolve, 3000));
+      return response;
+    };
+  });
+  await worker.signIn(ADDRESS);
+  await sees(worker.button('Start work'));
 });
 
 test("a colleague on the same phone sees and sends none of a worker's unsent work", async ({

@@ -1,7 +1,7 @@
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
+import { connectFirestoreEmulator, initializeFirestore, setLogLevel } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
-import { LOOPBACK, PORTS } from '../../dev/project.js';
+import { FIRESTORE_SETTINGS, LOOPBACK, PORTS } from '../../dev/project.js';
 import { createDatabase } from '../../src/services/database.js';
 import { repairingListeners } from './listenerRepair.js';
 
@@ -10,7 +10,8 @@ setLogLevel('silent');
 
 /** The app's own SDK on the emulator, under the real rules. Without `userId` it is signed out. */
 export function connectAs(projectId, userId, role, port = PORTS.firestore) {
-  const firestore = getFirestore(initializeApp({ projectId }, randomUUID()));
+  const app = initializeApp({ projectId }, randomUUID());
+  const firestore = initializeFirestore(app, FIRESTORE_SETTINGS);
   const options = userId ? { mockUserToken: { sub: userId, ...(role && { role }) } } : {};
   connectFirestoreEmulator(firestore, LOOPBACK, port, options);
   return firestore;
