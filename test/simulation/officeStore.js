@@ -18,10 +18,8 @@ export function openOfficeStore(firestore) {
   });
   const unlessStored = (error) =>
     [CANCELLED, UNKNOWN].includes(error.code) ? null : Promise.reject(error);
-  const transact = repeatingContests(store.transact, ABORTED);
-  return {
-    ...store,
-    transact: (work) => transact(work).catch(unlessStored),
-    batch: (fill) => store.batch(fill).catch(unlessStored),
-  };
+  const attempt = repeatingContests(store.transact);
+  const transact = (work) =>
+    attempt(work).catch((error) => (error.code === ABORTED ? transact(work) : unlessStored(error)));
+  return { ...store, transact, batch: (fill) => store.batch(fill).catch(unlessStored) };
 }
